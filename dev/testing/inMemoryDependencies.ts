@@ -1,3 +1,4 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Clipboard } from '../../src/services/clipboard.service';
 import type { ConnectivityListener } from '../../src/services/connectivity.service';
 import type { AppDependencies } from '../../src/services/dependencies';
@@ -44,6 +45,7 @@ export function createInMemoryDependencies(
     },
     fileCache: createInMemoryFileCache(),
     DatePicker: InMemoryDatePicker,
+    SafeAreaProvider,
     clipboard: createInMemoryClipboard(),
     googleSignIn: { signIn: async () => null },
     splashScreen: { hide: async () => {} },

@@ -1,5 +1,10 @@
 import { createContext, useContext } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type {
+  ComponentType,
+  PropsWithChildren,
+  ReactElement,
+  ReactNode,
+} from 'react';
 import type { Clipboard } from './clipboard.service';
 import type { Connectivity } from './connectivity.service';
 import type { DatePickerComponent } from './datePicker.service';
@@ -25,6 +30,7 @@ export interface AppDependencies {
   filePicker: FilePicker;
   fileCache: FileCache;
   DatePicker: DatePickerComponent;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   clipboard: Clipboard;
   googleSignIn: GoogleSignIn;
   splashScreen: SplashScreen;
