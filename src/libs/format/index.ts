@@ -1,0 +1,14 @@
+export {
+  addDays,
+  countDaysBetween,
+  parseDateValue,
+  toCalendarDate,
+  toDeviceDate,
+} from './calendarDates';
+export { isolateLtr, isolateText, removeDirectionMarks } from './direction';
+export { localizeDigits, normalizeDigits } from './numbers';
+export {
+  createFormatters,
+  useFormatters,
+  type Formatters,
+} from './useFormatters';

@@ -1,0 +1,2 @@
+export { compareAmounts, subtractAmounts } from './amounts';
+export { parsePrice, type ParsedPrice } from './parsePrice';
