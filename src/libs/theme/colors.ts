@@ -12,6 +12,8 @@ export const lightColors = {
   surface: '#F5F5F5',
   card: '#FFFFFF',
   border: '#E5E5EA',
+  /** An inactive switch track or a sheet's handle. */
+  control: '#C7C7CC',
   text: '#2A2A2A',
   textMuted: '#66666C',
   button: '#2A2A2A',
@@ -37,6 +39,7 @@ export const darkColors: Colors = {
   surface: '#2A2A2A',
   card: '#242427',
   border: '#38383C',
+  control: '#5A5A60',
   text: '#F4F4F5',
   textMuted: '#ABABB2',
   button: '#FFFFFF',

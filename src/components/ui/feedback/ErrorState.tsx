@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  message: string;
+  onRetry: () => void;
+  title?: string;
+  isRetrying?: boolean;
+}
+
+export function ErrorState({
+  message,
+  onRetry,
+  title,
+  isRetrying,
+}: ErrorStateProps): ReactElement {
+  const { t } = useTranslation(['components', 'common']);
+
+  return (
+    <EmptyState
+      icon="cloud-alert-outline"
+      tone="danger"
+      title={title ?? t('errorTitle')}
+      message={message}
+      action={{
+        label: t('common:retry'),
+        icon: 'refresh',
+        variant: 'outline',
+        isLoading: isRetrying,
+        onPress: onRetry,
+      }}
+    />
+  );
+}
