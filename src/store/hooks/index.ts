@@ -1,0 +1,9 @@
+export { useDraft } from './useDraft';
+export { useLiveRefetch, useRoom, useUserRoom } from './useRealtime';
+export { useServerTime } from './useServerTime';
+export {
+  useAppDispatch,
+  useAppSelector,
+  useCurrentUser,
+  useIsOnline,
+} from './useStore';
