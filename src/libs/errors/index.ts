@@ -1,0 +1,2 @@
+export { useErrorMessages } from './useErrorMessages';
+export { useServerErrors } from './useServerErrors';

@@ -1,0 +1,60 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The tabs of every role. Each role's navigator registers its own. */
+export type TabRoutes = {
+  Requests: undefined;
+  Pools: undefined;
+  Market: undefined;
+  MyOffers: undefined;
+  Bookings: undefined;
+  Agencies: undefined;
+  Deletions: undefined;
+  Account: undefined;
+};
+
+export type StackRoutes = {
+  // Signed out
+  Welcome: undefined;
+
+  // Every role
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  // Travellers and agents
+  Notifications: undefined;
+  AgencyProfile: { agencyId: string };
+  Booking: {
+    bookingId: string;
+    section?: 'overview' | 'chat' | 'travellers' | 'tickets';
+  };
+
+  // Travellers
+  NewRequest: { sourceRequestId?: string } | undefined;
+  RequestDetail: { requestId: string };
+  OfferDetail: { requestId: string; offerId: string };
+  Compare: { requestId: string; offerIds: string[] };
+  SelectOffer: { requestId: string; offerId: string };
+  JoinPool: { poolId: string };
+
+  // Agents
+  OfferEditor: { marketItemId: string };
+  AgencyOffer: { offerId: string };
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
