@@ -19,6 +19,7 @@ import {
 import { draftsSlice } from './drafts.slice';
 import { persistSlice, queryPersistence } from './persistence';
 import { preferencesSlice } from './preferences.slice';
+import { recentAirportsSlice } from './recentAirports.slice';
 import type { StoreServices } from './services';
 import { sessionSlice } from './session.slice';
 import { endSession, restoreSession } from './session.thunks';
@@ -28,6 +29,7 @@ export interface RootState {
   connection: ReturnType<typeof connectionSlice.reducer>;
   drafts: ReturnType<typeof draftsSlice.reducer>;
   preferences: ReturnType<typeof preferencesSlice.reducer>;
+  recentAirports: ReturnType<typeof recentAirportsSlice.reducer>;
   session: ReturnType<typeof sessionSlice.reducer>;
 }
 
@@ -82,6 +84,7 @@ export async function loadStore(
       }),
       drafts: persistSlice(draftsSlice, storage),
       preferences: persistSlice(preferencesSlice, storage),
+      recentAirports: persistSlice(recentAirportsSlice, storage),
       session: persistSlice(sessionSlice, storage),
     },
     middleware: getDefaultMiddleware =>

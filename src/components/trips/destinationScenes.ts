@@ -1,3 +1,5 @@
+import { findAirport } from '../../libs/reference';
+
 export type Scene =
   | 'coast'
   | 'desert'
@@ -43,7 +45,8 @@ const SCENE_TABLE: { scene: Scene; airports: string[]; countries: string[] }[] =
 ];
 
 /** Chooses by airport, then by country. */
-export function getScene(airportCode: string, countryCode = ''): Scene {
+export function getScene(airportCode: string): Scene {
+  const countryCode = findAirport(airportCode)?.country ?? '';
   const row =
     SCENE_TABLE.find(({ airports }) => airports.includes(airportCode)) ??
     SCENE_TABLE.find(({ countries }) => countries.includes(countryCode));

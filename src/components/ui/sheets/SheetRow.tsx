@@ -51,7 +51,7 @@ export function SheetRow({
       )}
       {code ? (
         <View style={styles.codeTile}>
-          <Text variant="footnote" weight="bold" isLtr>
+          <Text variant="footnote" weight="bold">
             {code}
           </Text>
         </View>
