@@ -22,8 +22,8 @@ type TripRequest struct {
 	TravellerID uuid.UUID
 	// PoolID is nil for a private request.
 	PoolID *uuid.UUID
-	// Pool is loaded by Preload("Pool") and never written through the request.
-	Pool *Pool `gorm:"->"`
+	// Pool is loaded for responses only, and never written through the request.
+	Pool *Pool `gorm:"-"`
 	Trip
 	Currency string
 	Note     *string
