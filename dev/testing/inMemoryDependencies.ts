@@ -11,10 +11,13 @@ import type {
   LayoutDirection,
 } from '../../src/services/layoutDirection.service';
 import type { KeyValueStorage } from '../../src/services/storage.service';
+import { createFakePush, type FakePush } from '../fakePushService';
 import { InMemoryDatePicker } from './InMemoryDatePicker';
 
 export interface InMemoryDependencies extends AppDependencies {
   setOnline(isOnline: boolean): void;
+  openLink(url: string): void;
+  emitPushMessage: FakePush['emitPushMessage'];
 }
 
 /**
@@ -25,6 +28,7 @@ export function createInMemoryDependencies(
   overrides: Partial<AppDependencies> = {},
 ): InMemoryDependencies {
   const connectivityListeners = new Set<ConnectivityListener>();
+  const linkListeners = new Set<(url: string) => void>();
   let isOnline = true;
 
   return {
@@ -48,6 +52,14 @@ export function createInMemoryDependencies(
     SafeAreaProvider,
     clipboard: createInMemoryClipboard(),
     googleSignIn: { signIn: async () => null },
+    ...createFakePush(),
+    appLinks: {
+      getInitialUrl: async () => null,
+      subscribe(listener) {
+        linkListeners.add(listener);
+        return () => linkListeners.delete(listener);
+      },
+    },
     splashScreen: { hide: async () => {} },
     layoutDirection: createInMemoryLayoutDirection(),
     restartApp: () => {},
@@ -55,6 +67,7 @@ export function createInMemoryDependencies(
       isOnline = value;
       connectivityListeners.forEach(listener => listener(isOnline));
     },
+    openLink: url => linkListeners.forEach(listener => listener(url)),
     ...overrides,
   };
 }

@@ -5,6 +5,7 @@ import type {
   ReactElement,
   ReactNode,
 } from 'react';
+import type { AppLinks } from './appLinks.service';
 import type { Clipboard } from './clipboard.service';
 import type { Connectivity } from './connectivity.service';
 import type { DatePickerComponent } from './datePicker.service';
@@ -12,6 +13,7 @@ import type { FileCache } from './fileCache.service';
 import type { FilePicker } from './filePicker.service';
 import type { GoogleSignIn } from './googleSignIn.service';
 import type { LayoutDirection } from './layoutDirection.service';
+import type { PushService, PushTransport } from './push.service';
 import type { SplashScreen } from './splashScreen.service';
 import type { KeyValueStorage, SecureStore } from './storage.service';
 
@@ -33,6 +35,8 @@ export interface AppDependencies {
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   clipboard: Clipboard;
   googleSignIn: GoogleSignIn;
+  createPushService: (transport: PushTransport) => PushService;
+  appLinks: AppLinks;
   splashScreen: SplashScreen;
   layoutDirection: LayoutDirection;
   restartApp: () => void;

@@ -1,0 +1,24 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+import type { SecureStore } from '../storage.service';
+
+/** Each key is its own keychain service. Items never move to another device. */
+export const secureStore: SecureStore = {
+  async getItem(key) {
+    const credentials = await getGenericPassword({ service: key });
+    return credentials ? credentials.password : null;
+  },
+  async setItem(key, value) {
+    await setGenericPassword(key, value, {
+      service: key,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
+  },
+  async removeItem(key) {
+    await resetGenericPassword({ service: key });
+  },
+};

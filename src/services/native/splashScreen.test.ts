@@ -1,0 +1,12 @@
+import BootSplash from 'react-native-bootsplash';
+import { splashScreen } from './splashScreen';
+
+jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
+
+describe('splashScreen', () => {
+  it('fades out', async () => {
+    await splashScreen.hide();
+
+    expect(BootSplash.hide).toHaveBeenCalledWith({ fade: true });
+  });
+});
