@@ -1,3 +1,4 @@
+export { useCachedFile } from './useCachedFile';
 export { useDraft } from './useDraft';
 export { useLiveRefetch, useRoom, useUserRoom } from './useRealtime';
 export { useServerTime } from './useServerTime';
