@@ -1,40 +1,23 @@
-import { getAirports } from './airports';
-import { findCountry } from './countries';
-import { GENERIC_AIRPORT_WORDS, normalizeSearchText } from './searchText';
-import type { Airport, SearchNames } from './types';
-import { createTypoMatcher } from './typoMatcher';
+import {
+  findEntriesContaining,
+  type SearchEntry,
+} from './airportSearchEntries';
+import { normalizeSearchText } from './searchText';
+import type { Airport } from './types';
+import { createTypoSource, getTypoFragments } from './typos';
 
 const MAX_RESULT_COUNT = 30;
 const MAX_QUERY_LENGTH = 100;
 
-interface SearchEntry {
-  airport: Airport;
-  countryNames: SearchNames;
-  /** Every word that finds the airport, each between spaces. */
-  words: string;
-}
-
-let searchEntries: SearchEntry[] | undefined;
-
-function getSearchEntries(): SearchEntry[] {
-  const genericWords = GENERIC_AIRPORT_WORDS.join(' ');
-  searchEntries ??= getAirports().map(airport => {
-    const countryNames = findCountry(airport.country)?.searchNames ?? '';
-    const words = `${airport.searchNames} ${airport.keywords} ${countryNames} ${genericWords} `;
-    return { airport, countryNames, words };
-  });
-  return searchEntries;
-}
-
 /** Orders by code, metro code, whole city or country name, city prefix, then any other word. */
-function findPrefixMatches(text: string): SearchEntry[] {
+function findPrefixMatches(words: string[]): SearchEntry[] {
+  const text = words.join(' ');
   const code = text.toUpperCase();
   const wholeName = `| ${text} |`;
   const namePrefix = `| ${text}`;
-  let matches = getSearchEntries();
-  for (const word of text.split(' ')) {
-    const wordPrefix = ` ${word}`;
-    matches = matches.filter(entry => entry.words.includes(wordPrefix));
+  let matches = findEntriesContaining(` ${words[0]}`);
+  for (const word of words.slice(1)) {
+    matches = matches.filter(entry => entry.words.includes(` ${word}`));
   }
   return [
     ...matches.filter(({ airport }) => airport.code === code),
@@ -51,20 +34,20 @@ function findPrefixMatches(text: string): SearchEntry[] {
   ];
 }
 
-/** Orders whole words of a city name first, then any other whole words, then prefixes. */
-function findTypoMatches(text: string): SearchEntry[] {
-  const createMatcher = (isWholeWord: boolean) => {
-    const matchers = text
-      .split(' ')
-      .map(word => createTypoMatcher(word, { isWholeWord }));
-    return (words: string) => matchers.every(isMatch => isMatch(words));
-  };
-  const hasPrefixes = createMatcher(false);
-  const hasWholeWords = createMatcher(true);
-  const matches = getSearchEntries().filter(entry => hasPrefixes(entry.words));
+/** Orders whole words of a city or country name before prefixes and other words. */
+function findTypoMatches(words: string[]): SearchEntry[] {
+  const sources = words.map(createTypoSource);
+  const prefixPatterns = sources.map(source => new RegExp(source));
+  const wholeWordPatterns = sources.map(source => new RegExp(`${source} `));
+  const matches = getTypoFragments(words[0] ?? '')
+    .flatMap(findEntriesContaining)
+    .filter(entry => prefixPatterns.every(pattern => pattern.test(entry.words)))
+    .sort((first, second) => first.rank - second.rank);
   return [
-    ...matches.filter(entry =>
-      hasWholeWords(entry.airport.searchNames + entry.countryNames),
+    ...matches.filter(({ airport, countryNames }) =>
+      wholeWordPatterns.every(pattern =>
+        pattern.test(airport.searchNames + countryNames),
+      ),
     ),
     ...matches,
   ];
@@ -79,12 +62,13 @@ export function searchAirports(query: string): Airport[] {
   if (text === '') {
     return [];
   }
-  let matches = findPrefixMatches(text);
-  if (matches.length === 0 && text.includes(' ')) {
-    matches = findPrefixMatches(text.replaceAll(' ', ''));
+  const words = text.split(' ');
+  let matches = findPrefixMatches(words);
+  if (matches.length === 0) {
+    matches = findPrefixMatches([words.join('')]);
   }
   if (matches.length === 0) {
-    matches = findTypoMatches(text);
+    matches = findTypoMatches(words);
   }
   return [...new Set(matches)]
     .slice(0, MAX_RESULT_COUNT)
