@@ -38,10 +38,7 @@ type Page[Row any] struct {
 
 // FindPage runs query for the page that a list's limit and cursor parameters select.
 func (k Keyset[Row]) FindPage(query *gorm.DB, limit *int, encodedCursor *string) (Page[Row], error) {
-	pageSize := defaultPageSize
-	if limit != nil {
-		pageSize = *limit
-	}
+	pageSize := GetPageSize(limit)
 	direction, operator := "ASC", ">"
 	if k.Descending {
 		direction, operator = "DESC", "<"
@@ -65,6 +62,14 @@ func (k Keyset[Row]) FindPage(query *gorm.DB, limit *int, encodedCursor *string)
 	}
 	nextCursor := encodeCursor(k.GetCursor(rows[pageSize-1]))
 	return Page[Row]{Rows: rows[:pageSize], NextCursor: &nextCursor}, nil
+}
+
+// GetPageSize returns a list's limit parameter, or its default.
+func GetPageSize(limit *int) int {
+	if limit == nil {
+		return defaultPageSize
+	}
+	return *limit
 }
 
 func encodeCursor(cursor Cursor) string {

@@ -2,7 +2,6 @@ package notification
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -32,22 +31,16 @@ func (s *Service) ListNotifications(
 	if err != nil {
 		return api.NotificationPage{}, err
 	}
-	items := make([]api.Notification, len(page.Rows))
-	for index, notification := range page.Rows {
-		items[index] = notification.ToResponse()
-	}
+	items := model.MapSlice(page.Rows, model.Notification.ToResponse)
 	return api.NotificationPage{Items: items, NextCursor: page.NextCursor}, nil
 }
 
 // GetNotification returns one of the actor's notifications.
 func (s *Service) GetNotification(ctx context.Context, actor model.Actor, id uuid.UUID) (api.Notification, error) {
-	var notification model.Notification
-	err := joinAgencyName(s.db.WithContext(ctx)).Take(&notification, "notifications.id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return api.Notification{}, apperror.NewNotFound("notification %s does not exist", id)
-	}
+	query := joinAgencyName(s.db.WithContext(ctx)).Where("notifications.id = ?", id)
+	notification, err := database.TakeRow[model.Notification](query, "notification", id)
 	if err != nil {
-		return api.Notification{}, fmt.Errorf("find notification %s: %w", id, err)
+		return api.Notification{}, err
 	}
 	if notification.UserID != actor.UserID {
 		return api.Notification{}, apperror.NewForbidden(api.ProblemCodeForbidden, "notification %s belongs to another user", id)

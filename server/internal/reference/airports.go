@@ -14,6 +14,7 @@ var airportsByCode = mustIndexRecords(airportsJSON, func(airport Airport) string
 type Airport struct {
 	IATA      string  `json:"iata"`
 	City      string  `json:"city"`
+	CityAr    string  `json:"cityAr"`
 	Country   string  `json:"country"`
 	TimeZone  string  `json:"timeZone"`
 	Latitude  float64 `json:"latitude"`
