@@ -69,18 +69,17 @@ CREATE TABLE agency_decisions (
 
 CREATE INDEX agency_decisions_agency_id_idx ON agency_decisions (agency_id, created_at, id);
 
-CREATE TABLE refresh_tokens (
-    id         uuid PRIMARY KEY,
-    user_id    uuid NOT NULL REFERENCES users,
-    family_id  uuid NOT NULL,
-    parent_id  uuid,
-    token_hash bytea NOT NULL UNIQUE,
-    used_at    timestamptz,
-    expires_at timestamptz NOT NULL
+-- A session is one family of refresh tokens.
+CREATE TABLE sessions (
+    id                uuid PRIMARY KEY,
+    user_id           uuid NOT NULL REFERENCES users,
+    current_token_id  uuid NOT NULL,
+    previous_token_id uuid,
+    rotated_at        timestamptz NOT NULL
 );
 
-CREATE INDEX refresh_tokens_user_id_idx ON refresh_tokens (user_id, family_id);
-CREATE INDEX refresh_tokens_expires_at_idx ON refresh_tokens (expires_at);
+CREATE INDEX sessions_user_id_idx ON sessions (user_id);
+CREATE INDEX sessions_rotated_at_idx ON sessions (rotated_at);
 
 CREATE TABLE email_codes (
     user_id       uuid NOT NULL REFERENCES users,
@@ -115,4 +114,4 @@ CREATE TABLE queued_emails (
 CREATE INDEX queued_emails_next_attempt_at_idx ON queued_emails (next_attempt_at, id);
 
 -- +goose Down
-DROP TABLE queued_emails, google_identities, email_codes, refresh_tokens, agency_decisions, agencies, stored_files, users;
+DROP TABLE queued_emails, google_identities, email_codes, sessions, agency_decisions, agencies, stored_files, users;

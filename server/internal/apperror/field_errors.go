@@ -2,6 +2,7 @@ package apperror
 
 import (
 	"net/http"
+	"strings"
 
 	"safarsouq/server/api"
 )
@@ -17,6 +18,15 @@ func (f *FieldErrors) Add(field string, code api.FieldErrorCode) {
 // AddLimit records that field is outside the bound limit.
 func (f *FieldErrors) AddLimit(field string, code api.FieldErrorCode, limit int) {
 	*f = append(*f, api.FieldError{Field: field, Code: code, Limit: &limit})
+}
+
+// RequireText returns text without surrounding white space, and records field as required if that is empty.
+func (f *FieldErrors) RequireText(field, text string) string {
+	text = strings.TrimSpace(text)
+	if text == "" {
+		f.Add(field, api.FieldErrorCodeRequired)
+	}
+	return text
 }
 
 // Err returns a 400 that lists the recorded fields, or nil if there are none.

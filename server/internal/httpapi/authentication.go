@@ -1,0 +1,52 @@
+package httpapi
+
+import (
+	"context"
+	"slices"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+
+	"safarsouq/server/internal/auth"
+	"safarsouq/server/internal/model"
+	"safarsouq/server/internal/ratelimit"
+)
+
+// rateLimitedOperationIDs are the operations that check a credential or send a code.
+var rateLimitedOperationIDs = []string{
+	"signUp", "signIn", "signInWithGoogle", "sendGoogleLinkCode", "sendVerificationCode",
+	"verifyEmail", "sendPasswordResetCode", "resetPassword", "changePassword",
+}
+
+type actorContextKey struct{}
+
+// getActor returns the caller of an operation that requires an access token.
+func getActor(ctx context.Context) model.Actor {
+	return ctx.Value(actorContextKey{}).(model.Actor)
+}
+
+func authenticateRequest(operations operationIndex, authService *auth.Service) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		if isPublic(operations.findOperation(c)) {
+			return
+		}
+		ctx := c.Request.Context()
+		actor, _, err := authService.Authenticate(ctx, strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
+		if err != nil {
+			writeProblem(c, err)
+			return
+		}
+		c.Request = c.Request.WithContext(context.WithValue(ctx, actorContextKey{}, actor))
+	}
+}
+
+func limitAddress(operations operationIndex, limiter *ratelimit.Limiter) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		if !slices.Contains(rateLimitedOperationIDs, operations.findOperation(c).OperationID) {
+			return
+		}
+		if err := limiter.CountAttempt(c.Request.Context(), c.ClientIP()); err != nil {
+			writeProblem(c, err)
+		}
+	}
+}

@@ -1,0 +1,20 @@
+package httpapi
+
+import (
+	"context"
+
+	"safarsouq/server/api"
+	"safarsouq/server/internal/apperror"
+	"safarsouq/server/internal/model"
+)
+
+// authorizeRoom returns a refusal unless actor may subscribe to room.
+func (h *Handlers) authorizeRoom(ctx context.Context, actor model.Actor, room model.Room) error {
+	switch room.Kind {
+	case model.RoomKindUser:
+		if room.ID == actor.UserID {
+			return nil
+		}
+	}
+	return apperror.NewForbidden(api.ProblemCodeForbidden, "room %s is forbidden", room)
+}
