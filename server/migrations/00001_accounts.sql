@@ -18,6 +18,7 @@ CREATE TABLE users (
     token_version         integer NOT NULL DEFAULT 0,
     deletion_requested_at timestamptz,
     deletion_completed_at timestamptz,
+    deletion_reviewer_id  uuid REFERENCES users,
     created_at            timestamptz NOT NULL
 );
 

@@ -21,6 +21,7 @@ import (
 	"safarsouq/server/internal/model"
 	"safarsouq/server/internal/ratelimit"
 	"safarsouq/server/internal/realtime"
+	"safarsouq/server/internal/storage"
 )
 
 // Dependencies are the parts that an entry point hands in.
@@ -38,6 +39,7 @@ type App struct {
 	Hub       *realtime.Hub
 	Publisher model.Publisher
 	Mail      *mail.Sender
+	Files     *storage.Store
 	Jobs      *jobs.Scheduler
 	Handler   http.Handler
 

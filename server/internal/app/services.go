@@ -2,8 +2,13 @@ package app
 
 import (
 	"safarsouq/server/internal/account"
+	"safarsouq/server/internal/agency"
 	"safarsouq/server/internal/auth"
+	"safarsouq/server/internal/booking"
 	"safarsouq/server/internal/mail"
+	"safarsouq/server/internal/notification"
+	"safarsouq/server/internal/passport"
+	"safarsouq/server/internal/storage"
 )
 
 func (a *App) buildServices() error {
@@ -21,6 +26,18 @@ func (a *App) buildServices() error {
 	if err != nil {
 		return err
 	}
+	a.Files, err = storage.NewStore(db, a.Config.UploadDirectory, a.dependencies.Logger)
+	if err != nil {
+		return err
+	}
+	keyring, err := passport.NewKeyring(a.Config.Passport)
+	if err != nil {
+		return err
+	}
 	a.Account = account.NewService(db)
+	a.Deletion = account.NewDeletionService(db, publisher, a.Files)
+	a.Agency = agency.NewService(db, publisher, a.Files)
+	a.Booking = booking.NewService(db, publisher, a.Files, keyring)
+	a.Notification = notification.NewService(db, publisher, a.Config.PublicURL)
 	return nil
 }

@@ -5,13 +5,20 @@ import (
 
 	"safarsouq/server/api"
 	"safarsouq/server/internal/account"
+	"safarsouq/server/internal/agency"
 	"safarsouq/server/internal/auth"
+	"safarsouq/server/internal/booking"
+	"safarsouq/server/internal/notification"
 )
 
 // Services are what the handlers call.
 type Services struct {
-	Auth    *auth.Service
-	Account *account.Service
+	Auth         *auth.Service
+	Account      *account.Service
+	Deletion     *account.DeletionService
+	Agency       *agency.Service
+	Booking      *booking.Service
+	Notification *notification.Service
 }
 
 // Handlers implements api.StrictServerInterface, with one file per resource. A handler translates

@@ -11,6 +11,8 @@ import (
 // authorizeRoom returns a refusal unless actor may subscribe to room.
 func (h *Handlers) authorizeRoom(ctx context.Context, actor model.Actor, room model.Room) error {
 	switch room.Kind {
+	case model.RoomKindBooking:
+		return h.Booking.AuthorizeRoom(ctx, actor, room.ID)
 	case model.RoomKindUser:
 		if room.ID == actor.UserID {
 			return nil

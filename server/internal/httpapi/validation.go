@@ -13,6 +13,7 @@ import (
 
 	"safarsouq/server/api"
 	"safarsouq/server/internal/apperror"
+	"safarsouq/server/internal/storage"
 )
 
 const (
@@ -39,6 +40,9 @@ func validateRequest(operations operationIndex) gin.HandlerFunc {
 		err := validateParameters(c, operation, input)
 		if err == nil && acceptsBody(operation, gin.MIMEJSON) {
 			err = validateJSONBody(c, operation, input)
+		}
+		if acceptsBody(operation, gin.MIMEMultipartPOSTForm) {
+			c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, storage.MaxFormSize)
 		}
 		if err != nil {
 			writeProblem(c, err)

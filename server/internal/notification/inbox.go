@@ -102,3 +102,11 @@ func joinAgencyName(tx *gorm.DB) *gorm.DB {
 		Select("notifications.*, nullif(agencies.legal_name, '') AS agency_name").
 		Joins("LEFT JOIN agencies ON agencies.id = notifications.agency_id")
 }
+
+// DeleteAll deletes every notification of a user.
+func DeleteAll(tx *gorm.DB, userID uuid.UUID) error {
+	if err := tx.Delete(&model.Notification{}, "user_id = ?", userID).Error; err != nil {
+		return fmt.Errorf("delete notifications of user %s: %w", userID, err)
+	}
+	return nil
+}

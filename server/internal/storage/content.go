@@ -16,8 +16,10 @@ import (
 	"safarsouq/server/internal/model"
 )
 
-// MaxFileSize is the size limit of one file, in bytes.
-const MaxFileSize = 20 << 20
+const maxFileSize = 20 << 20
+
+// MaxFormSize is the size limit of an upload's body, in bytes: the file, its name and the part headers.
+const MaxFormSize = maxFileSize + 64<<10
 
 // headerSize is the number of leading bytes from which the type is detected.
 const headerSize = 3072
@@ -25,8 +27,8 @@ const headerSize = 3072
 var allowedMimeTypes = []string{"application/pdf", "image/jpeg", "image/png", "image/webp", "image/heic", "image/heif"}
 
 var errFileTooLarge = apperror.New(
-	http.StatusRequestEntityTooLarge, api.ProblemCodeFileTooLarge, "file exceeds %d bytes", MaxFileSize,
-).WithLimit(MaxFileSize)
+	http.StatusRequestEntityTooLarge, api.ProblemCodeFileTooLarge, "file exceeds %d bytes", maxFileSize,
+).WithLimit(maxFileSize)
 
 // writeContent writes content to disk and sets the Mime and Size of file.
 func (s *Store) writeContent(content io.Reader, file *model.StoredFile) error {
@@ -45,7 +47,7 @@ func (s *Store) writeContent(content io.Reader, file *model.StoredFile) error {
 		return apperror.NewInvalidField(fileField, api.FieldErrorCodeUnsupportedFileType)
 	}
 
-	source := io.LimitReader(io.MultiReader(bytes.NewReader(header), content), MaxFileSize+1)
+	source := io.LimitReader(io.MultiReader(bytes.NewReader(header), content), maxFileSize+1)
 	file.Size, err = writeFile(s.getPath(file.ID), source)
 	if _, isDiskError := errors.AsType[*fs.PathError](err); isDiskError {
 		return fmt.Errorf("write stored file %s: %w", file.ID, err)
@@ -53,7 +55,7 @@ func (s *Store) writeContent(content io.Reader, file *model.StoredFile) error {
 	if err != nil {
 		return newReadError(err)
 	}
-	if file.Size > MaxFileSize {
+	if file.Size > maxFileSize {
 		return errFileTooLarge
 	}
 	return nil

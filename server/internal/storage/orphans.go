@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
-	"log/slog"
 	"os"
 	"slices"
 	"time"
@@ -41,7 +40,7 @@ func DeleteRows(query *gorm.DB) ([]uuid.UUID, error) {
 // only logs a failure, which SweepOrphans repairs.
 func (s *Store) DiscardOrphans(ctx context.Context, fileIDs ...uuid.UUID) {
 	if err := s.removeOrphans(context.WithoutCancel(ctx), fileIDs); err != nil {
-		slog.ErrorContext(ctx, "discard orphan files", "error", err)
+		s.logger.ErrorContext(ctx, "discarding orphan files failed", "error", err)
 	}
 }
 

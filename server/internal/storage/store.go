@@ -5,6 +5,7 @@ package storage
 import (
 	"fmt"
 	"io"
+	"log/slog"
 	"mime"
 	"os"
 	"path/filepath"
@@ -19,14 +20,15 @@ import (
 type Store struct {
 	db        *gorm.DB
 	directory string
+	logger    *slog.Logger
 }
 
 // NewStore creates directory if it is missing.
-func NewStore(db *gorm.DB, directory string) (*Store, error) {
+func NewStore(db *gorm.DB, directory string, logger *slog.Logger) (*Store, error) {
 	if err := os.MkdirAll(directory, 0o700); err != nil {
 		return nil, fmt.Errorf("create upload directory: %w", err)
 	}
-	return &Store{db: db, directory: directory}, nil
+	return &Store{db: db, directory: directory, logger: logger}, nil
 }
 
 // Download is an open file. The receiver closes Content.
