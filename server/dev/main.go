@@ -30,6 +30,7 @@ import (
 var (
 	accountsPath = flag.String("accounts", "../dev/accounts.json", "file of the accounts to create in an empty database")
 	isTemporary  = flag.Bool("temporary", false, "use a new database beside DATABASE_URL's, and delete it at exit")
+	isSimulating = flag.Bool("simulate-agencies", false, "answer new trip requests and pools with sample offers")
 )
 
 // devServer is the application and its stand-ins.
@@ -115,6 +116,11 @@ func (s *devServer) seedAndServe(ctx context.Context, listener net.Listener) err
 	}
 	if err := s.seedEmptyDatabase(ctx); err != nil {
 		return fmt.Errorf("load seed data: %w", err)
+	}
+	if *isSimulating {
+		if err := s.startSimulatedAgencies(ctx); err != nil {
+			return fmt.Errorf("start simulated agencies: %w", err)
+		}
 	}
 	slog.Info("serving API", "url", s.Config.PublicURL, "accounts", *accountsPath)
 	return s.Serve(ctx, listener)

@@ -10,6 +10,10 @@ import (
 // Scheduler.RunOnce completes everything that is due.
 func (a *App) listJobs() []jobs.Job {
 	return []jobs.Job{
+		{Name: "close_expired_windows", Interval: 5 * time.Second, Run: a.Market.CloseExpiredWindows},
+		{Name: "send_selection_reminders", Interval: time.Minute, Run: a.Market.SendSelectionReminders},
+		{Name: "expire_trip_requests", Interval: time.Minute, Run: a.Market.ExpireTripRequests},
+		{Name: "settle_pool_offers", Interval: time.Minute, Run: a.Market.SettlePoolOffers},
 		{Name: "delete_expired_sessions", Interval: time.Hour, Run: a.Auth.DeleteExpiredSessions},
 		{Name: "remove_expired_passports", Interval: time.Minute, Run: a.Booking.RemoveExpiredPassports},
 		{Name: "reencrypt_passports", Interval: time.Hour, Run: a.Booking.ReencryptPassports},

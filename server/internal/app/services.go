@@ -6,6 +6,7 @@ import (
 	"safarsouq/server/internal/auth"
 	"safarsouq/server/internal/booking"
 	"safarsouq/server/internal/mail"
+	"safarsouq/server/internal/market"
 	"safarsouq/server/internal/notification"
 	"safarsouq/server/internal/passport"
 	"safarsouq/server/internal/storage"
@@ -35,6 +36,7 @@ func (a *App) buildServices() error {
 		return err
 	}
 	a.Account = account.NewService(db)
+	a.Market = market.NewService(db, clock, publisher)
 	a.Deletion = account.NewDeletionService(db, publisher, a.Files)
 	a.Agency = agency.NewService(db, publisher, a.Files)
 	a.Booking = booking.NewService(db, publisher, a.Files, keyring)

@@ -8,6 +8,7 @@ import (
 	"safarsouq/server/internal/agency"
 	"safarsouq/server/internal/auth"
 	"safarsouq/server/internal/booking"
+	"safarsouq/server/internal/market"
 	"safarsouq/server/internal/notification"
 )
 
@@ -15,6 +16,7 @@ import (
 type Services struct {
 	Auth         *auth.Service
 	Account      *account.Service
+	Market       *market.Service
 	Deletion     *account.DeletionService
 	Agency       *agency.Service
 	Booking      *booking.Service

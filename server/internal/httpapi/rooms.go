@@ -13,6 +13,8 @@ func (h *Handlers) authorizeRoom(ctx context.Context, actor model.Actor, room mo
 	switch room.Kind {
 	case model.RoomKindBooking:
 		return h.Booking.AuthorizeRoom(ctx, actor, room.ID)
+	case model.RoomKindTripRequest, model.RoomKindPool, model.RoomKindMarket:
+		return h.Market.AuthorizeRoom(ctx, actor, room)
 	case model.RoomKindUser:
 		if room.ID == actor.UserID {
 			return nil

@@ -98,12 +98,12 @@ func buildAgencyOffers(db *gorm.DB, actor model.Actor, offers []model.Offer) ([]
 	}
 
 	now := db.NowFunc()
-	return mapSlice(offers, func(offer model.Offer) api.AgencyOffer {
+	return model.MapSlice(offers, func(offer model.Offer) api.AgencyOffer {
 		target := targetsByID[offer.TargetID][0]
 		return api.AgencyOffer{
 			Offer:      offer.ToAgencyResponse(target.OfferTarget, now),
 			Item:       target.toResponse(actor, now),
-			BookingIds: mapSlice(bookingsByOfferID[offer.ID], func(booking bookingLink) uuid.UUID { return booking.ID }),
+			BookingIds: model.MapSlice(bookingsByOfferID[offer.ID], func(booking bookingLink) uuid.UUID { return booking.ID }),
 		}
 	}), nil
 }

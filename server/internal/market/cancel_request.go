@@ -82,6 +82,6 @@ func cancelLockedRequests(tx *gorm.DB, tripRequests []model.TripRequest) ([]mode
 		}
 		events = append(events, poolEvents...)
 	}
-	offerEvents, err := settleOffers(tx, mapSlice(tripRequests, model.TripRequest.TargetID))
+	offerEvents, err := settleOffers(tx, model.MapSlice(tripRequests, model.TripRequest.TargetID))
 	return append(events, offerEvents...), err
 }

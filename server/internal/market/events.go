@@ -21,14 +21,14 @@ func newRequestEvents(eventType api.RealtimeEventType, tripRequests ...model.Tri
 
 // newOfferEvents addresses the room of the offer's target, its undecided travellers and the offer's agent.
 func newOfferEvents(eventType api.RealtimeEventType, offer model.Offer, target lockedTarget, agent model.Actor) []model.Event {
-	rooms := append([]model.Room{offer.TargetRoom(), model.UserRoom(agent.UserID)}, mapSlice(target.undecidedRequests, getTravellerRoom)...)
+	rooms := append([]model.Room{offer.TargetRoom(), model.UserRoom(agent.UserID)}, model.MapSlice(target.undecidedRequests, getTravellerRoom)...)
 	return model.NewEvents(eventType, offer.ID, rooms...)
 }
 
 // buildMembershipEvents tells a pool's members and the agencies that its counts have changed.
 func buildMembershipEvents(tx *gorm.DB, poolID uuid.UUID) ([]model.Event, error) {
 	members, err := findPoolMembers(tx, poolID)
-	rooms := append(mapSlice(members, getTravellerRoom), model.PoolRoom(poolID), model.MarketRoom())
+	rooms := append(model.MapSlice(members, getTravellerRoom), model.PoolRoom(poolID), model.MarketRoom())
 	return model.NewEvents(api.RealtimeEventTypePoolUpdated, poolID, rooms...), err
 }
 
@@ -40,7 +40,7 @@ func getTravellerRoom(tripRequest model.TripRequest) model.Room {
 func notifyTravellers(
 	tx *gorm.DB, notificationType api.NotificationType, tripRequests []model.TripRequest, offer *model.Offer,
 ) ([]model.Event, error) {
-	drafts := mapSlice(tripRequests, func(tripRequest model.TripRequest) notification.Draft {
+	drafts := model.MapSlice(tripRequests, func(tripRequest model.TripRequest) notification.Draft {
 		draft := notification.Draft{
 			Type:        notificationType,
 			RecipientID: tripRequest.TravellerID,

@@ -2,7 +2,6 @@ package market
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"time"
 
@@ -14,55 +13,38 @@ import (
 	"safarsouq/server/internal/model"
 )
 
-const (
-	jobBatchSize = 100
-	// reminderLeadTime is how long before the selection deadline a traveller is reminded.
-	reminderLeadTime = 24 * time.Hour
-)
+// reminderLeadTime is how long before the selection deadline a traveller is reminded.
+const reminderLeadTime = 24 * time.Hour
 
 // CloseExpiredWindows records the end of each window that has passed, and notifies its travellers.
 func (s *Service) CloseExpiredWindows(ctx context.Context) error {
-	if err := processDueRows(ctx, s, "status = 'open'", 0, closePools); err != nil {
+	if err := database.ProcessBatches(ctx, s.db, s.publisher, selectDueRows("status = 'open'", 0), closePools); err != nil {
 		return err
 	}
-	return processDueRows(ctx, s, "status = 'open'", 0, closeTripRequests)
+	return database.ProcessBatches(ctx, s.db, s.publisher, selectDueRows("status = 'open'", 0), closeTripRequests)
 }
 
 // SendSelectionReminders notifies, once, each traveller who has an offer and 24 hours left to select it.
 func (s *Service) SendSelectionReminders(ctx context.Context) error {
-	return processDueRows(ctx, s, "status = 'closed' AND reminded_at IS NULL", model.SelectionDuration-reminderLeadTime, remindTravellers)
+	filter := selectDueRows("status = 'closed' AND reminded_at IS NULL", model.SelectionDuration-reminderLeadTime)
+	return database.ProcessBatches(ctx, s.db, s.publisher, filter, remindTravellers)
 }
 
 // ExpireTripRequests records the end of each selection period, and marks a private request's offers lost.
 func (s *Service) ExpireTripRequests(ctx context.Context) error {
-	return processDueRows(ctx, s, "status = 'closed'", model.SelectionDuration, expireTripRequests)
+	return database.ProcessBatches(ctx, s.db, s.publisher, selectDueRows("status = 'closed'", model.SelectionDuration), expireTripRequests)
 }
 
 // SettlePoolOffers ends the live offers of each pool whose selection period has passed.
 func (s *Service) SettlePoolOffers(ctx context.Context) error {
-	return processDueRows(ctx, s, "status = 'closed' AND settled_at IS NULL", model.SelectionDuration, settlePools)
+	filter := selectDueRows("status = 'closed' AND settled_at IS NULL", model.SelectionDuration)
+	return database.ProcessBatches(ctx, s.db, s.publisher, filter, settlePools)
 }
 
-// processDueRows claims, one batch per transaction, the rows that match condition and whose window
-// ended at least delay ago. process must change them so that they no longer match.
-func processDueRows[Row model.TripRequest | model.Pool](
-	ctx context.Context, s *Service, condition string, delay time.Duration, process func(*gorm.DB, []Row) ([]model.Event, error),
-) error {
-	for {
-		var rows []Row
-		err := database.RunTransaction(ctx, s.db, s.publisher, func(tx *gorm.DB) ([]model.Event, error) {
-			query := tx.Clauses(database.SkipLocked).Where(condition).Where("window_ends_at <= ?", tx.NowFunc().Add(-delay))
-			if err := query.Order("window_ends_at").Limit(jobBatchSize).Find(&rows).Error; err != nil {
-				return nil, fmt.Errorf("claim %T where %s: %w", rows, condition, err)
-			}
-			if len(rows) == 0 {
-				return nil, nil
-			}
-			return process(tx, rows)
-		})
-		if err != nil || len(rows) < jobBatchSize {
-			return err
-		}
+// selectDueRows selects the pools or requests that match condition and whose window ended at least delay ago.
+func selectDueRows(condition string, delay time.Duration) func(*gorm.DB) *gorm.DB {
+	return func(tx *gorm.DB) *gorm.DB {
+		return tx.Where(condition).Where("window_ends_at <= ?", tx.NowFunc().Add(-delay)).Order("window_ends_at")
 	}
 }
 
@@ -96,7 +78,7 @@ func expireTripRequests(tx *gorm.DB, tripRequests []model.TripRequest) ([]model.
 		return nil, err
 	}
 	// A pool member's id is the target of no offer. SettlePoolOffers holds the lock that a pool's offers need.
-	events, err := settleOffers(tx, mapSlice(tripRequests, func(tripRequest model.TripRequest) uuid.UUID { return tripRequest.ID }))
+	events, err := settleOffers(tx, model.MapSlice(tripRequests, func(tripRequest model.TripRequest) uuid.UUID { return tripRequest.ID }))
 	return append(newRequestEvents(api.RealtimeEventTypeRequestUpdated, tripRequests...), events...), err
 }
 
@@ -113,7 +95,7 @@ func updateAndSettlePools(tx *gorm.DB, pools []model.Pool, column string, value 
 	if err := updateColumn(tx, pools, column, value); err != nil {
 		return nil, err
 	}
-	events, err := settleOffers(tx, mapSlice(pools, func(pool model.Pool) uuid.UUID { return pool.ID }))
+	events, err := settleOffers(tx, model.MapSlice(pools, func(pool model.Pool) uuid.UUID { return pool.ID }))
 	for _, pool := range pools {
 		events = append(events, model.NewEvents(api.RealtimeEventTypePoolUpdated, pool.ID, model.PoolRoom(pool.ID))...)
 	}

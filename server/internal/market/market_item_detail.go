@@ -41,7 +41,7 @@ func (s *Service) GetMarketItem(ctx context.Context, actor model.Actor, targetID
 
 func findAnonymousMembers(db *gorm.DB, poolID uuid.UUID, now time.Time) ([]api.PoolMember, error) {
 	members, err := findPoolMembers(db, poolID)
-	return mapSlice(members, func(tripRequest model.TripRequest) api.PoolMember {
+	return model.MapSlice(members, func(tripRequest model.TripRequest) api.PoolMember {
 		member := api.PoolMember{Trip: tripRequest.Trip.ToResponse()}
 		if tripRequest.IsUndecided(now) {
 			member.Note = tripRequest.Note

@@ -49,7 +49,7 @@ func (s *Service) ListMarketItems(ctx context.Context, actor model.Actor, params
 		GetCursor:  func(row marketRow) database.Cursor { return database.Cursor{Time: row.WindowEndsAt, ID: row.ID} },
 	}
 	page, err := keyset.FindPage(query, params.Limit, params.Cursor)
-	items := mapSlice(page.Rows, func(row marketRow) api.MarketItem { return row.toResponse(actor, now) })
+	items := model.MapSlice(page.Rows, func(row marketRow) api.MarketItem { return row.toResponse(actor, now) })
 	return api.MarketItemPage{Items: items, NextCursor: page.NextCursor}, err
 }
 

@@ -1,13 +1,12 @@
 package market
 
 import (
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"safarsouq/server/internal/apperror"
+	"safarsouq/server/internal/database"
 )
 
 // These conditions hold literals, because a cached plan cannot match a parameter to a partial index.
@@ -21,15 +20,7 @@ const (
 
 // takeByID returns the row of query with id, or a 404 that names resourceName.
 func takeByID[Row any](query *gorm.DB, resourceName string, id uuid.UUID) (Row, error) {
-	var row Row
-	err := query.Take(&row, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, apperror.NewNotFound("%s %s does not exist", resourceName, id)
-	}
-	if err != nil {
-		return row, fmt.Errorf("find %s %s: %w", resourceName, id, err)
-	}
-	return row, nil
+	return database.TakeRow[Row](query.Where("id = ?", id), resourceName, id)
 }
 
 // findOptional returns the first row of query, or nil if it has none.
@@ -55,15 +46,6 @@ func filterByColumn[Value any](query *gorm.DB, column string, value *Value) *gor
 // selectOffers reads offers with their AgencyName.
 func selectOffers(db *gorm.DB) *gorm.DB {
 	return db.Select("offers.*, (SELECT legal_name FROM agencies WHERE agencies.id = offers.agency_id) AS agency_name")
-}
-
-// mapSlice returns the result of convert for each of items. The result is never nil.
-func mapSlice[Item, Result any](items []Item, convert func(Item) Result) []Result {
-	results := make([]Result, len(items))
-	for index, item := range items {
-		results[index] = convert(item)
-	}
-	return results
 }
 
 // findGroups returns the rows of query whose column is one of ids, grouped by getID.

@@ -43,7 +43,7 @@ func (s *Service) ListPools(ctx context.Context, actor model.Actor, params api.L
 	query = filterByColumn(query, "cabin", params.Cabin)
 	query = filterByColumn(query, "trip_type", params.TripType)
 	page, err := poolKeyset.FindPage(query, params.Limit, params.Cursor)
-	items := mapSlice(page.Rows, func(row poolRow) api.Pool { return row.toResponse(now) })
+	items := model.MapSlice(page.Rows, func(row poolRow) api.Pool { return row.toResponse(now) })
 	return api.PoolPage{Items: items, NextCursor: page.NextCursor}, err
 }
 

@@ -24,7 +24,7 @@ func (s *Service) ListTripRequestOffers(ctx context.Context, actor model.Actor, 
 		return api.OfferPage{}, fmt.Errorf("find offers of trip request %s: %w", requestID, err)
 	}
 	now := s.clock.Now()
-	items := mapSlice(offers, func(offer model.Offer) api.Offer { return offer.ToTravellerResponse(tripRequest, now) })
+	items := model.MapSlice(offers, func(offer model.Offer) api.Offer { return offer.ToTravellerResponse(tripRequest, now) })
 	model.SortOffers(items, tripRequest.Currency)
 	return api.OfferPage{Items: items}, nil
 }

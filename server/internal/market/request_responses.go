@@ -42,7 +42,7 @@ func buildRequestResponses(db *gorm.DB, tripRequests []model.TripRequest) ([]api
 		return nil, err
 	}
 	offersByTargetID, err := findGroups(db.Select(offerSummaryColumnsSQL).Where(isLiveOfferSQL), "target_id",
-		mapSlice(tripRequests, model.TripRequest.TargetID), func(offer model.Offer) uuid.UUID { return offer.TargetID })
+		model.MapSlice(tripRequests, model.TripRequest.TargetID), func(offer model.Offer) uuid.UUID { return offer.TargetID })
 	if err != nil {
 		return nil, err
 	}
@@ -53,7 +53,7 @@ func buildRequestResponses(db *gorm.DB, tripRequests []model.TripRequest) ([]api
 	}
 
 	now := db.NowFunc()
-	return mapSlice(tripRequests, func(tripRequest model.TripRequest) api.TripRequest {
+	return model.MapSlice(tripRequests, func(tripRequest model.TripRequest) api.TripRequest {
 		if tripRequest.PoolID != nil {
 			tripRequest.Pool = &poolsByID[*tripRequest.PoolID][0]
 		}

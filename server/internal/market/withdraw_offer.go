@@ -52,7 +52,7 @@ func WithdrawAgencyOffers(tx *gorm.DB, agencyID uuid.UUID) ([]model.Event, error
 	}
 	var events []model.Event
 	for _, offer := range offers {
-		rooms := append(mapSlice(offer.TravellerIDs, model.UserRoom), offer.TargetRoom())
+		rooms := append(model.MapSlice(offer.TravellerIDs, model.UserRoom), offer.TargetRoom())
 		events = append(events, model.NewEvents(api.RealtimeEventTypeOfferWithdrawn, offer.ID, rooms...)...)
 	}
 	return events, nil
