@@ -14,6 +14,7 @@ func (s *devServer) seedEmptyDatabase(ctx context.Context) error {
 	}
 	seedSteps := []func(context.Context) error{
 		s.seedAccounts,
+		s.seedBookings,
 		s.seedMarket,
 	}
 	for _, runStep := range seedSteps {

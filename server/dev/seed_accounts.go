@@ -60,15 +60,3 @@ func (s *devServer) verifyEmail(ctx context.Context, actor model.Actor, address 
 	_, err := s.Auth.VerifyEmail(ctx, actor, api.VerifyEmailInput{Code: emails[0].Code})
 	return err
 }
-
-func (s *devServer) seedAgency(ctx context.Context, agent model.Actor, account devAccount) error {
-	agency := model.Agency{
-		ID: model.NewID(), LegalName: account.Agency.LegalName, LicenceNumber: account.Agency.LicenceNumber,
-		Authority: account.Agency.Authority, Status: account.AgencyStatus, SubmittedAt: s.clock.Now(),
-	}
-	if agency.Status == api.AgencyStatusVerified {
-		agency.VerifiedAt = new(s.clock.Now())
-	}
-	db := s.DB.WithContext(ctx)
-	return errors.Join(db.Create(&agency).Error, db.Model(&model.User{ID: agent.UserID}).Update("agency_id", agency.ID).Error)
-}

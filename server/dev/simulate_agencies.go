@@ -13,7 +13,7 @@ func (s *devServer) startSimulatedAgencies(ctx context.Context) error {
 	if err != nil || len(actors.VerifiedAgencies) < 2 {
 		return err
 	}
-	agencies, err := simulation.NewAgencies(ctx, s.Market, actors.VerifiedAgencies[1:])
+	agencies, err := simulation.NewAgencies(ctx, s.Market, s.Booking, actors.VerifiedAgencies[1:])
 	if err != nil {
 		return err
 	}

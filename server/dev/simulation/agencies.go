@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"safarsouq/server/api"
+	"safarsouq/server/internal/booking"
 	"safarsouq/server/internal/market"
 	"safarsouq/server/internal/model"
 )
@@ -22,6 +23,7 @@ const (
 // Agencies answers new Market items on behalf of verified agencies, one agency per turn.
 type Agencies struct {
 	market    *market.Service
+	booking   *booking.Service
 	agents    []model.Actor
 	turnCount int
 	// ignoredItemIDs already took offers at the start, so the sample data keeps its states.
@@ -31,12 +33,12 @@ type Agencies struct {
 }
 
 // NewAgencies returns a simulation of the agencies of agents, which must not be empty.
-func NewAgencies(ctx context.Context, marketService *market.Service, agents []model.Actor) (*Agencies, error) {
+func NewAgencies(ctx context.Context, marketService *market.Service, bookingService *booking.Service, agents []model.Actor) (*Agencies, error) {
 	page, err := marketService.ListMarketItems(ctx, agents[0], api.ListMarketItemsParams{Limit: new(pageSize)})
 	if err != nil {
 		return nil, err
 	}
-	agencies := &Agencies{market: marketService, agents: agents}
+	agencies := &Agencies{market: marketService, booking: bookingService, agents: agents}
 	for _, item := range page.Items {
 		if len(item.AllowedActions) > 0 {
 			agencies.ignoredItemIDs = append(agencies.ignoredItemIDs, item.ID)
@@ -60,14 +62,15 @@ func (a *Agencies) Run(ctx context.Context, logger *slog.Logger) {
 	}
 }
 
-// RunTurn lets the next agency answer each item on which it has no live offer.
+// RunTurn lets the next agency answer each item on which it has no live offer, and each new booking.
 func (a *Agencies) RunTurn(ctx context.Context) error {
 	agencyIndex := a.turnCount % len(a.agents)
 	a.turnCount++
+	err := SendPaymentInstructions(ctx, a.booking, a.agents[agencyIndex])
 	if agencyIndex == 0 {
-		return errors.Join(a.discountOffers(ctx), a.answerItems(ctx, agencyIndex))
+		err = errors.Join(err, a.discountOffers(ctx))
 	}
-	return a.answerItems(ctx, agencyIndex)
+	return errors.Join(err, a.answerItems(ctx, agencyIndex))
 }
 
 func (a *Agencies) answerItems(ctx context.Context, agencyIndex int) error {

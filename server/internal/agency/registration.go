@@ -3,7 +3,6 @@ package agency
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -90,16 +89,9 @@ func findRetriedRegistration(tx *gorm.DB, agencyID uuid.UUID, idempotencyKey *st
 // applySubmission copies input to agency, makes it pending, and validates the result.
 func applySubmission(tx *gorm.DB, agency *model.Agency, agentID uuid.UUID, input api.AgencyInput) error {
 	var fieldErrors apperror.FieldErrors
-	requireText := func(field, text string) string {
-		trimmed := strings.TrimSpace(text)
-		if trimmed == "" {
-			fieldErrors.Add(field, api.FieldErrorCodeRequired)
-		}
-		return trimmed
-	}
-	agency.LegalName = requireText("legalName", input.LegalName)
-	agency.LicenceNumber = requireText("licenceNumber", input.LicenceNumber)
-	agency.Authority = requireText("authority", input.Authority)
+	agency.LegalName = fieldErrors.RequireText("legalName", input.LegalName)
+	agency.LicenceNumber = fieldErrors.RequireText("licenceNumber", input.LicenceNumber)
+	agency.Authority = fieldErrors.RequireText("authority", input.Authority)
 	agency.LicenceFileID = &input.LicenceFileID
 	agency.Status = api.AgencyStatusPending
 	agency.RejectReason = nil
