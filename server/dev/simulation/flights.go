@@ -26,8 +26,8 @@ const (
 
 // The airlines' hubs are model-labelled.
 var hubByAirline = map[string]string{
-	"EK": "DXB", "FZ": "DXB", "EY": "AUH", "QR": "DOH", "GF": "BAH", "KU": "KWI", "WY": "MCT", "SV": "JED",
-	"XY": "RUH", "RJ": "AMM", "ME": "BEY", "MS": "CAI", "AT": "CMN", "TK": "IST", "PC": "SAW", "BA": "LHR",
+	"EK": "DXB", "EY": "AUH", "QR": "DOH", "GF": "BAH", "KU": "KWI", "WY": "MCT", "SV": "JED",
+	"XY": "RUH", "RJ": "AMM", "ME": "BEY", "MS": "CAI", "AT": "CMN", "TK": "IST", "BA": "LHR",
 	"AF": "CDG", "LH": "FRA", "IB": "MAD", "ET": "ADD", "AI": "DEL", "SQ": "SIN", "MH": "KUL", "CX": "HKG",
 	"NH": "HND", "QF": "SYD", "UA": "ORD", "DL": "JFK", "AA": "DFW", "LA": "GRU",
 }

@@ -52,6 +52,7 @@ var styles = []style{
 		priceRatio: 0.86, hotelNameFormat: "%s Central Inn", hotelStarsOffset: -1, board: api.BoardRoomOnly, validDayCount: 1,
 		terms: api.SubmitOfferInput{
 			CabinBag:          "8 kg",
+			Inclusions:        []string{},
 			Exclusions:        []string{"Checked bag", "Meals on board", "Seat selection"},
 			ChangeTerms:       "No changes.",
 			CancellationTerms: "No refund.",

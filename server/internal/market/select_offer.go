@@ -2,7 +2,6 @@ package market
 
 import (
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -51,11 +50,7 @@ func SelectOffer(tx *gorm.DB, travellerID, offerID uuid.UUID, expectedVersion in
 		return Selection{}, nil, err
 	}
 	selection := Selection{RequestID: tripRequest.ID, Trip: tripRequest.Trip.ToResponse(), Offer: offer.ToTravellerResponse(tripRequest, now)}
-	return selection, slices.Concat(
-		newRequestEvents(api.RealtimeEventTypeRequestUpdated, tripRequest),
-		model.NewEvents(api.RealtimeEventTypeOfferUpdated, offerID, model.TripRequestRoom(tripRequest.ID)),
-		settlementEvents,
-	), nil
+	return selection, append(newRequestEvents(api.RealtimeEventTypeRequestUpdated, tripRequest), settlementEvents...), nil
 }
 
 func lockSelection(tx *gorm.DB, travellerID, offerID uuid.UUID) (tripRequest model.TripRequest, offer model.Offer, err error) {

@@ -12,8 +12,7 @@ import (
 )
 
 type settledOffer struct {
-	ID          uuid.UUID
-	Status      api.OfferStatus
+	model.Offer
 	AgentID     uuid.UUID
 	Origin      string
 	Destination string
@@ -28,7 +27,7 @@ WHERE market_items.id = offers.target_id AND offers.id IN (
 		SELECT FROM trip_requests
 		WHERE trip_requests.pool_id = offers.pool_id AND ` + isUndecidedSQL + ` AND window_ends_at > @selectionCutoff)
 	ORDER BY id FOR NO KEY UPDATE)
-RETURNING offers.id, offers.status, origin, destination,
+RETURNING offers.id, offers.status, target_id, offers.pool_id, origin, destination,
 	(SELECT users.id FROM users WHERE users.agency_id = offers.agency_id) AS agent_id`
 
 // settleOffers ends the live offers of locked targets: an offer with a booking becomes selected, and
@@ -44,7 +43,7 @@ func settleOffers(tx *gorm.DB, targetIDs []uuid.UUID) ([]model.Event, error) {
 	var events []model.Event
 	var drafts []notification.Draft
 	for _, offer := range offers {
-		events = append(events, model.NewEvents(api.RealtimeEventTypeOfferUpdated, offer.ID, model.UserRoom(offer.AgentID))...)
+		events = append(events, model.NewEvents(api.RealtimeEventTypeOfferUpdated, offer.ID, offer.TargetRoom(), model.UserRoom(offer.AgentID))...)
 		if offer.Status == api.OfferStatusLost {
 			drafts = append(drafts, notification.Draft{
 				Type:        api.NotificationTypeOfferLost,

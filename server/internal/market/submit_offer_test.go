@@ -1,0 +1,112 @@
+package market_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"safarsouq/server/api"
+	"safarsouq/server/internal/testserver"
+)
+
+func TestSubmitOffer_ReturnsWhatIsStored(t *testing.T) {
+	s := newScenario(t)
+
+	offer := s.agent.SubmitOffer(s.tripRequest)
+
+	assert.Equal(t, offer, getAgencyOffer(s.agent, offer).Offer)
+}
+
+func TestSubmitOffer_ShowsTheTravellerTheAgencysName(t *testing.T) {
+	s := newScenario(t)
+
+	s.agent.SubmitOffer(s.tripRequest)
+
+	assert.Equal(t, s.agent.User.Agency.LegalName, s.listOffers()[0].AgencyName)
+}
+
+func TestSubmitOffer_RequiresAVerifiedAgency(t *testing.T) {
+	s := newScenario(t)
+	for _, status := range []api.AgencyStatus{api.AgencyStatusPending, api.AgencyStatusRejected, api.AgencyStatusSuspended} {
+		response := s.CreateAgency(status).Post("/offers", testserver.NewOfferInput(s.tripRequest))
+
+		response.RequireProblem(http.StatusForbidden, api.ProblemCodeAgencyUnverified)
+	}
+}
+
+func TestSubmitOffer_AcceptsTheLastInstantOfTheWindow(t *testing.T) {
+	s := newScenario(t)
+	s.Clock.Advance(windowLength - time.Microsecond)
+
+	s.sendOffer().RequireStatus(http.StatusCreated)
+}
+
+func TestSubmitOffer_RejectsClosedWindowBeforeAnyJobRuns(t *testing.T) {
+	s := newScenario(t)
+	s.Clock.Advance(windowLength)
+
+	problem := s.sendOffer().RequireProblem(http.StatusConflict, api.ProblemCodeWindowClosed)
+
+	assert.Equal(t, "window closed", problem.Detail)
+}
+
+func TestSubmitOffer_RejectsARequestWithASelection(t *testing.T) {
+	s := newScenario(t)
+	selectOffer(s.traveller, s.CreateVerifiedAgency().SubmitOffer(s.tripRequest))
+
+	s.sendOffer().RequireProblem(http.StatusConflict, api.ProblemCodeWindowClosed)
+}
+
+func TestSubmitOffer_RejectsASecondLiveOffer(t *testing.T) {
+	s := newScenario(t)
+	s.agent.ReviseOffer(s.agent.SubmitOffer(s.tripRequest))
+
+	s.sendOffer().RequireProblem(http.StatusConflict, api.ProblemCodeOfferExists)
+}
+
+func TestSubmitOffer_AcceptsOneOfAnAgencysConcurrentOffers(t *testing.T) {
+	s := newScenario(t)
+	submit := func() *testserver.Response { return s.sendOffer() }
+
+	responses := testserver.RunConcurrently(submit, submit)
+
+	assert.ElementsMatch(t, []int{http.StatusCreated, http.StatusConflict}, getStatusCodes(responses))
+}
+
+func TestSubmitOffer_AcceptsANewOfferAfterAWithdrawal(t *testing.T) {
+	s := newScenario(t)
+	withdrawOffer(s.agent, s.agent.SubmitOffer(s.tripRequest))
+
+	s.sendOffer().RequireStatus(http.StatusCreated)
+}
+
+func TestSubmitOffer_RejectsThe201stOffer(t *testing.T) {
+	s := newScenario(t)
+	for range 200 {
+		withdrawOffer(s.agent, s.agent.SubmitOffer(s.tripRequest))
+	}
+
+	assert.Equal(t, new(200), s.sendOffer().RequireProblem(http.StatusConflict, api.ProblemCodeOfferLimit).Limit)
+}
+
+func TestSubmitOffer_CreatesOneRowForConcurrentRetries(t *testing.T) {
+	s := newScenario(t)
+	s.agent = s.agent.WithIdempotencyKey("key")
+	submit := func() *testserver.Response { return s.sendOffer() }
+
+	responses := testserver.RunConcurrently(submit, submit)
+
+	assert.Equal(t, testserver.Decode[api.Offer](responses[0]), testserver.Decode[api.Offer](responses[1]))
+	assert.Len(t, s.listOffers(), 1)
+}
+
+func TestSubmitOffer_AnswersARetryAfterTheWindowHasClosed(t *testing.T) {
+	s := newScenario(t)
+	agent := s.agent.WithIdempotencyKey("key")
+	offer := agent.SubmitOffer(s.tripRequest)
+	s.Clock.Advance(windowLength)
+
+	assert.Equal(t, offer.ID, agent.SubmitOffer(s.tripRequest).ID)
+}
