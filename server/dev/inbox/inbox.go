@@ -32,6 +32,7 @@ type Inbox struct {
 	Port int
 
 	listener  net.Listener
+	server    *smtp.Server
 	onReceive func(Email)
 	refusal   atomic.Pointer[smtp.SMTPError]
 	mutex     sync.Mutex
@@ -45,8 +46,8 @@ func Start(onReceive func(Email)) (*Inbox, error) {
 		return nil, fmt.Errorf("start SMTP inbox: %w", err)
 	}
 	inbox := &Inbox{Port: listener.Addr().(*net.TCPAddr).Port, listener: listener, onReceive: onReceive}
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{inbox: inbox}, nil }))
-	go server.Serve(listener) //nolint:errcheck // It returns when Close closes the listener.
+	inbox.server = smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{inbox: inbox}, nil }))
+	go inbox.server.Serve(listener) //nolint:errcheck // It returns when Close closes the listener.
 	return inbox, nil
 }
 
@@ -69,9 +70,11 @@ func (i *Inbox) RefuseRecipients(code int) (acceptRecipients func()) {
 	return func() { i.refusal.Store(nil) }
 }
 
-// Close stops accepting connections.
-func (i *Inbox) Close() error {
-	return i.listener.Close()
+// Close closes the listener and the open connections.
+func (i *Inbox) Close() {
+	// The server closes the listener only if Serve has started, so one of these calls may fail.
+	_ = i.server.Close()
+	_ = i.listener.Close()
 }
 
 func (i *Inbox) storeEmail(email Email) {

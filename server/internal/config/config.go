@@ -7,8 +7,8 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
-	"reflect"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -60,7 +60,7 @@ type RateLimit struct {
 // Passport configures the encryption of passport records.
 type Passport struct {
 	// Keys holds every key that can decrypt, by key id.
-	Keys map[string]EncryptionKey `env:"PASSPORT_KEYS,notEmpty"`
+	Keys EncryptionKeys `env:"PASSPORT_KEYS,notEmpty"`
 	// KeyID names the key that encrypts.
 	KeyID string `env:"PASSPORT_KEY_ID,notEmpty"`
 }
@@ -78,12 +78,12 @@ type SMTP struct {
 // EncryptionKey is an AES-256 key, written in base64.
 type EncryptionKey [encryptionKeyLength]byte
 
+// EncryptionKeys holds keys by their id.
+type EncryptionKeys map[string]EncryptionKey
+
 // Parse returns the settings in environment, or an error that names the missing or invalid ones.
 func Parse(environment map[string]string) (Config, error) {
-	settings, err := env.ParseAsWithOptions[Config](env.Options{
-		Environment: environment,
-		FuncMap:     map[reflect.Type]env.ParserFunc{reflect.TypeFor[EncryptionKey](): parseEncryptionKey},
-	})
+	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
 		return Config{}, err
 	}
@@ -101,10 +101,16 @@ func (c Config) Address() string {
 	return net.JoinHostPort(c.Host, strconv.Itoa(c.Port))
 }
 
-func parseEncryptionKey(encoded string) (any, error) {
-	key, err := base64.StdEncoding.DecodeString(encoded)
-	if err != nil || len(key) != encryptionKeyLength {
-		return nil, fmt.Errorf("PASSPORT_KEYS: expected keys of %d bytes in base64", encryptionKeyLength)
+// UnmarshalText parses "id:key,id:key". Its error quotes no part of text, which is secret.
+func (k *EncryptionKeys) UnmarshalText(text []byte) error {
+	*k = EncryptionKeys{}
+	for entry := range strings.SplitSeq(string(text), ",") {
+		keyID, encodedKey, _ := strings.Cut(entry, ":")
+		key, err := base64.StdEncoding.DecodeString(encodedKey)
+		if err != nil || len(key) != encryptionKeyLength {
+			return fmt.Errorf("PASSPORT_KEYS: expected id:key entries with keys of %d bytes in base64", encryptionKeyLength)
+		}
+		(*k)[keyID] = EncryptionKey(key)
 	}
-	return EncryptionKey(key), nil
+	return nil
 }

@@ -104,6 +104,14 @@ func (c *Client) TrySendJSON(method, path string, body any) (*Response, error) {
 // Upload posts content as the app does: a fileName field, then a file part.
 func (c *Client) Upload(path, fileName string, content []byte) *Response {
 	c.t.Helper()
+	response, err := c.TryUpload(path, fileName, content)
+	require.NoError(c.t, err)
+	return response
+}
+
+// TryUpload is Upload for a call whose connection is expected to fail.
+func (c *Client) TryUpload(path, fileName string, content []byte) (*Response, error) {
+	c.t.Helper()
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
 	require.NoError(c.t, form.WriteField("fileName", fileName))
@@ -112,7 +120,7 @@ func (c *Client) Upload(path, fileName string, content []byte) *Response {
 	_, err = filePart.Write(content)
 	require.NoError(c.t, err)
 	require.NoError(c.t, form.Close())
-	return c.SendBody(http.MethodPost, path, form.FormDataContentType(), &body)
+	return c.TrySendBody(http.MethodPost, path, form.FormDataContentType(), &body)
 }
 
 // SendBody sends body as it is.

@@ -30,6 +30,20 @@ func CreateDatabase(t testing.TB) postgres.Database {
 	return testDatabase
 }
 
+// InterruptDatabase drops the connections to this test's database and refuses new ones, until the
+// returned function is called.
+func (s *Server) InterruptDatabase() (restoreDatabase func()) {
+	s.t.Helper()
+	allowConnections := func(isAllowed bool) {
+		statement := fmt.Sprintf("ALTER DATABASE %s ALLOW_CONNECTIONS %t", s.Database.QuotedName(), isAllowed)
+		require.NoError(s.t, s.Database.ExecOnServer(s.t.Context(), statement))
+	}
+	allowConnections(false)
+	const terminateSQL = "SELECT pg_terminate_backend(pid, $2) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user"
+	require.NoError(s.t, s.Database.ExecOnServer(s.t.Context(), terminateSQL, s.Database.Name, WaitTimeout.Milliseconds()))
+	return func() { allowConnections(true) }
+}
+
 // getTemplate returns the database that tests copy. Its name holds the migrations' hash, so test
 // processes share it, and it is kept for the next run.
 var getTemplate = sync.OnceValues(func() (postgres.Database, error) {

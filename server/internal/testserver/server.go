@@ -44,6 +44,11 @@ type Server struct {
 // Option changes the settings of a server before it starts.
 type Option func(*config.Config)
 
+// WithAccessTokenLifetime makes access tokens expire, which by default they do not within a test.
+func WithAccessTokenLifetime(lifetime time.Duration) Option {
+	return func(serverConfig *config.Config) { serverConfig.Auth.AccessTokenLifetime = lifetime }
+}
+
 // New starts a server, and stops it after the test.
 func New(t testing.TB, options ...Option) *Server {
 	t.Helper()
@@ -62,7 +67,7 @@ func New(t testing.TB, options ...Option) *Server {
 	require.NoError(t, err)
 	serverConfig.Database.MaxConnections = maxDatabaseConnections
 	// Clients and their sockets stay signed in when a test advances the clock.
-	serverConfig.Auth.AccessTokenLifetime = 10 * 365 * 24 * time.Hour
+	serverConfig.Auth.AccessTokenLifetime = 100 * 365 * 24 * time.Hour
 	server.startApp(serverConfig, options)
 	return server
 }
@@ -135,7 +140,7 @@ func startInbox(t testing.TB) *inbox.Inbox {
 	t.Helper()
 	localInbox, err := inbox.Start(func(inbox.Email) {})
 	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, localInbox.Close()) })
+	t.Cleanup(localInbox.Close)
 	return localInbox
 }
 

@@ -15,9 +15,6 @@ import (
 	"safarsouq/server/internal/model"
 )
 
-// WaitTimeout ends a wait that would otherwise hang. No passing test waits for it.
-const WaitTimeout = 30 * time.Second
-
 // Socket is the client side of one WebSocket.
 type Socket struct {
 	Connection *websocket.Conn
@@ -27,10 +24,17 @@ type Socket struct {
 	events []model.Event
 }
 
+// DialWebSocket connects to the /ws route of the server at serverURL.
+func DialWebSocket(serverURL string) (*websocket.Conn, error) {
+	socketURL := strings.Replace(serverURL, "http", "ws", 1) + "/ws"
+	connection, _, err := websocket.DefaultDialer.Dial(socketURL, nil) //nolint:bodyclose // The dialer closes the body.
+	return connection, err
+}
+
 // DialSocket opens a socket without authenticating it, and closes it after the test.
 func (c *Client) DialSocket() *Socket {
 	c.t.Helper()
-	connection, _, err := websocket.DefaultDialer.Dial(strings.Replace(c.serverURL, "http", "ws", 1)+"/ws", nil)
+	connection, err := DialWebSocket(c.serverURL)
 	require.NoError(c.t, err)
 	c.t.Cleanup(func() { _ = connection.Close() })
 	return &Socket{Connection: connection, t: c.t}
@@ -77,12 +81,18 @@ func (s *Socket) ReadReply() api.RealtimeReply {
 	}
 }
 
+// Ping waits until the server has handled every earlier command.
+func (s *Socket) Ping() {
+	s.t.Helper()
+	s.SendCommand(api.RealtimeCommand{Type: api.RealtimeCommandTypePing})
+	require.Equal(s.t, api.RealtimeReplyTypePong, s.ReadReply().Type)
+}
+
 // ReadEvents returns the unread events that this instance has published so far. It needs no delay
 // to show that there are none, because the server answers a ping after the events queued before it.
 func (s *Socket) ReadEvents() []model.Event {
 	s.t.Helper()
-	s.SendCommand(api.RealtimeCommand{Type: api.RealtimeCommandTypePing})
-	require.Equal(s.t, api.RealtimeReplyTypePong, s.ReadReply().Type)
+	s.Ping()
 	events := s.events
 	s.events = nil
 	return events
