@@ -3,7 +3,6 @@ package httpapi
 import (
 	"gorm.io/gorm"
 
-	"safarsouq/server/api"
 	"safarsouq/server/internal/account"
 	"safarsouq/server/internal/agency"
 	"safarsouq/server/internal/auth"
@@ -26,7 +25,6 @@ type Services struct {
 // Handlers implements api.StrictServerInterface, with one file per resource. A handler translates
 // HTTP and calls one service method.
 type Handlers struct {
-	api.StrictServerInterface
 	Services
 	db *gorm.DB
 }
