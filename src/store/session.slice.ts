@@ -2,15 +2,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { User } from '../types/api.generated';
 
-const MAX_RECENT_AIRPORTS = 6;
-
 interface SessionState {
   user: User | null;
-  /** IATA codes, most recent first. */
-  recentAirports: string[];
 }
 
-const initialState: SessionState = { user: null, recentAirports: [] };
+const initialState: SessionState = { user: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -25,14 +21,8 @@ export const sessionSlice = createSlice({
         state.user = copyWithStructuralSharing(state.user, user);
       }
     },
-    airportUsed(state, { payload: iata }: PayloadAction<string>) {
-      state.recentAirports = [
-        ...new Set([iata, ...state.recentAirports]),
-      ].slice(0, MAX_RECENT_AIRPORTS);
-    },
     sessionEnded: () => initialState,
   },
 });
 
-export const { signedIn, userUpdated, airportUsed, sessionEnded } =
-  sessionSlice.actions;
+export const { signedIn, userUpdated, sessionEnded } = sessionSlice.actions;

@@ -3,8 +3,6 @@ import { toApiError, type ApiError } from '../../services/apiError';
 import type { HttpRequest } from '../../services/http.service';
 import type { StoreServices } from '../services';
 
-const CACHE_LIFETIME_SECONDS = 7 * 24 * 60 * 60;
-
 const baseQuery: BaseQueryFn<HttpRequest, unknown, ApiError> = async (
   request,
   { extra },
@@ -32,7 +30,7 @@ export const api = createApi({
     'TripRequest',
   ],
   // A screen shows its cached data in the first frame, then refetches it.
-  keepUnusedDataFor: CACHE_LIFETIME_SECONDS,
+  keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
