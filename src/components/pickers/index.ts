@@ -3,5 +3,6 @@ export { AirportFilterChip } from './AirportFilterChip';
 export { AirportPicker } from './AirportPicker';
 export { CountryField } from './CountryField';
 export { CurrencyField } from './CurrencyField';
+export { DateField } from './DateField';
 export { OptionFilterChip } from './OptionFilterChip';
 export { StarsField } from './StarsField';
