@@ -1,0 +1,14 @@
+import type { Connectivity } from '../../../src/services/connectivity.service';
+
+export const connectivity: Connectivity = {
+  subscribe(listener) {
+    const notifyListener = () => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener);
+    window.addEventListener('offline', notifyListener);
+    notifyListener();
+    return () => {
+      window.removeEventListener('online', notifyListener);
+      window.removeEventListener('offline', notifyListener);
+    };
+  },
+};

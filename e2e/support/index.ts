@@ -1,0 +1,11 @@
+export { expect } from '@playwright/test';
+export * from './apiClient';
+export * from './bookings';
+export * from './capture';
+export * from './clock';
+export * from './emails';
+export * from './files';
+export * from './fixtures';
+export * from './market';
+export * from './network';
+export * from './users';
