@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { spacing, useTheme } from '../../libs/theme';
 import type { Page } from '../../types/api';
-import type { QueryResult } from './queryResult';
+import type { QueryResult } from '../../store/api/queryResult';
 import { QueryView } from './QueryView';
 import { RefetchErrorNotice } from './RefetchErrorNotice';
 import { usePullToRefresh } from './usePullToRefresh';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useErrorMessages } from '../../libs/errors';
 import { ErrorState } from '../ui';
-import type { QueryResult } from './queryResult';
+import type { QueryResult } from '../../store/api/queryResult';
 
 interface QueryViewProps<Data> {
   query: QueryResult<Data>;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../libs/errors';
 import { useIsOnline } from '../../store/hooks';
 import { Notice } from '../ui';
-import type { QueryResult } from './queryResult';
+import type { QueryResult } from '../../store/api/queryResult';
 
 /** Says that the cached data on screen could not be refreshed. Offline, the banner says so. */
 export function RefetchErrorNotice({

@@ -12,6 +12,7 @@ import arMyOffers from './ar/myOffers.json';
 import arNavigation from './ar/navigation.json';
 import arNewRequest from './ar/newRequest.json';
 import arNotifications from './ar/notifications.json';
+import arOfferDetail from './ar/offerDetail.json';
 import arOfferEditor from './ar/offerEditor.json';
 import arOffers from './ar/offers.json';
 import arPassports from './ar/passports.json';
@@ -34,6 +35,7 @@ import enMyOffers from './en/myOffers.json';
 import enNavigation from './en/navigation.json';
 import enNewRequest from './en/newRequest.json';
 import enNotifications from './en/notifications.json';
+import enOfferDetail from './en/offerDetail.json';
 import enOfferEditor from './en/offerEditor.json';
 import enOffers from './en/offers.json';
 import enPassports from './en/passports.json';
@@ -60,6 +62,7 @@ export const resources = {
     navigation: enNavigation,
     newRequest: enNewRequest,
     notifications: enNotifications,
+    offerDetail: enOfferDetail,
     offerEditor: enOfferEditor,
     offers: enOffers,
     passports: enPassports,
@@ -84,6 +87,7 @@ export const resources = {
     navigation: arNavigation,
     newRequest: arNewRequest,
     notifications: arNotifications,
+    offerDetail: arOfferDetail,
     offerEditor: arOfferEditor,
     offers: arOffers,
     passports: arPassports,

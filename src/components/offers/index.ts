@@ -1,0 +1,13 @@
+export { AgencyAvatar } from './AgencyAvatar';
+export { AgencyName } from './AgencyName';
+export { IconLine } from './IconLine';
+export { LegRow } from './LegRow';
+export { OfferBadges, OfferStateBadge } from './OfferBadges';
+export { OfferCard } from './OfferCard';
+export { OfferCardSkeleton } from './OfferCardSkeleton';
+export { OfferChanges } from './OfferChanges';
+export { OfferItinerary } from './OfferItinerary';
+export { OfferPrice } from './OfferPrice';
+export { ITEM_LIST_ICONS, OfferTerms } from './OfferTerms';
+export { OfferWarnings } from './OfferWarnings';
+export { getLegSegments, useOfferTexts } from './useOfferTexts';

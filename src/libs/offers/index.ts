@@ -1,0 +1,7 @@
+export {
+  findBestOffers,
+  findCheapestOffers,
+  findFastestOffers,
+  getTotalDuration,
+} from './bestOffers';
+export { getOfferState, isLiveOffer, type OfferState } from './offerState';
