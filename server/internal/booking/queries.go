@@ -56,6 +56,10 @@ func findBooking(tx *gorm.DB, actor model.Actor, bookingID uuid.UUID) (model.Boo
 	if err != nil {
 		return model.Booking{}, err
 	}
+	// Access ends on time, whether or not RemoveExpiredPassports has run.
+	if booking.PassportsRemovedAt == nil && !tx.NowFunc().Before(booking.PassportsRemoveAt) {
+		booking.PassportsRemovedAt = &booking.PassportsRemoveAt
+	}
 	return booking, booking.RequireParty(actor.UserID)
 }
 

@@ -55,8 +55,8 @@ func setStatus(
 	tx *gorm.DB, booking model.Booking, actor model.Actor, status api.BookingStatus, reason *string,
 ) ([]model.Event, error) {
 	columns := map[string]any{"status": status}
-	// Retention starts at the first of ticketed and cancelled.
-	if status != api.BookingStatusPaid && booking.Status != api.BookingStatusTicketed {
+	isFirstTicketingOrCancellation := status != api.BookingStatusPaid && booking.Status != api.BookingStatusTicketed
+	if isFirstTicketingOrCancellation && booking.PassportsRemovedAt == nil {
 		columns["passports_remove_at"] = tx.NowFunc().Add(passportRetention)
 	}
 	if err := updateBookings(tx, columns, booking.ID); err != nil {

@@ -2,6 +2,9 @@ package testserver
 
 import "safarsouq/server/api"
 
+// DecisionReason is the reason that SendDecision gives.
+const DecisionReason = "Licence has expired"
+
 // PDFContent is detected as application/pdf.
 var PDFContent = []byte("%PDF-1.7\n1 0 obj\n<<>>\nendobj\n%%EOF\n")
 
@@ -32,7 +35,7 @@ func (c *Client) GetAgencyPath() string {
 // SendDecision asks, with a reason, for the agency of agent to have status.
 func (c *Client) SendDecision(agent *Client, status api.AgencyStatus) *Response {
 	c.t.Helper()
-	return c.Patch(agent.GetAgencyPath()+"/status", api.AgencyStatusInput{Status: status, Reason: new("Licence has expired")})
+	return c.Patch(agent.GetAgencyPath()+"/status", api.AgencyStatusInput{Status: status, Reason: new(DecisionReason)})
 }
 
 // ApplyDecisions moves the agency of agent through statuses as a new reviewer, and requires success.

@@ -7,9 +7,6 @@ import (
 	"safarsouq/server/api"
 )
 
-// PassportNumber is the number of the first passport of NewPassports.
-const PassportNumber = "ZX7700450"
-
 // NewPassports returns the passports of adultCount adults.
 func NewPassports(adultCount int) []api.PassportInput {
 	passports := make([]api.PassportInput, adultCount)
