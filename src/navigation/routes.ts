@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TripRequest } from '../types/api.generated';
 
 /** The tabs of every role. Each role's navigator registers its own. */
 export type TabRoutes = {
@@ -33,7 +34,14 @@ export type StackRoutes = {
   };
 
   // Travellers
-  NewRequest: { sourceRequestId?: string } | undefined;
+  NewRequest:
+    | {
+        sourceRequestId?: string;
+        prefill?: Partial<
+          Pick<TripRequest, 'origin' | 'destination' | 'privacy'>
+        >;
+      }
+    | undefined;
   RequestDetail: { requestId: string };
   OfferDetail: { requestId: string; offerId: string };
   Compare: { requestId: string; offerIds: string[] };

@@ -18,6 +18,8 @@ export interface PickerFieldProps {
   placeholder?: string;
   icon?: IconName;
   hasChevron?: boolean;
+  /** The width to keep clear for a control that overlaps the field's end. */
+  endInset?: number;
   error?: string;
   hint?: string;
   isDisabled?: boolean;
@@ -33,6 +35,7 @@ export function PickerField({
   placeholder,
   icon,
   hasChevron = false,
+  endInset,
   error,
   hint,
   isDisabled = false,
@@ -54,7 +57,7 @@ export function PickerField({
         ]}
       >
         {icon && <Icon name={icon} size={20} color="textMuted" />}
-        <View style={styles.texts}>
+        <View style={[styles.texts, { paddingEnd: endInset }]}>
           <Text
             variant={value || placeholder ? 'footnote' : 'body'}
             color="textMuted"

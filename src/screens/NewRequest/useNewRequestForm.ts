@@ -1,0 +1,105 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import {
+  createDefaultTripValues,
+  type DateLimits,
+  type TripValues,
+} from '../../components/tripForm/tripValues';
+import { useDepartLimits } from '../../components/tripForm/useDepartLimits';
+import { useTripForm } from '../../components/tripForm/useTripForm';
+import { useCurrentUser, useDraft } from '../../store/hooks';
+import { useLatestTripRequest } from '../../store/hooks/useLatestTripRequest';
+import type { TripRequest } from '../../types/api.generated';
+import { clearPastDates, copyTripRequest, type TripDraft } from './tripDraft';
+import { useSteps, type StepNavigation } from './useSteps';
+
+export interface NewRequestSource {
+  /** The earlier request that "Post again" copies. */
+  sourceRequest?: TripRequest;
+  prefill?: Partial<TripValues>;
+}
+
+interface NewRequestFormState {
+  form: UseFormReturn<TripValues>;
+  steps: StepNavigation;
+  departLimits: DateLimits;
+  /** True while the form shows the step at which a saved draft resumed. */
+  isResumed: boolean;
+  startOver: () => void;
+  discardDraft: () => void;
+}
+
+/** The form's values and step, which are saved as a draft on each change. */
+export function useNewRequestForm({
+  sourceRequest,
+  prefill,
+}: NewRequestSource): NewRequestFormState {
+  const defaultValues = createDefaultTripValues(useCurrentUser().country);
+  const departLimits = useDepartLimits();
+  const latestOrigin = useLatestTripRequest()?.origin ?? '';
+  // "Post again" has its own key, so that it does not overwrite an unfinished request.
+  const {
+    initialDraft: savedDraft,
+    saveDraft,
+    discardDraft,
+  } = useDraft<TripDraft>(`tripRequest:${sourceRequest?.id ?? 'new'}`);
+
+  const [initialDraft] = useState((): TripDraft => {
+    const newDraft: TripDraft = sourceRequest
+      ? copyTripRequest(sourceRequest, defaultValues)
+      : { step: 'route', values: defaultValues };
+    const draft = clearPastDates(savedDraft ?? newDraft, departLimits.minDate);
+    return prefill
+      ? { step: 'route', values: { ...draft.values, ...prefill } }
+      : draft;
+  });
+  const [resumedStep, setResumedStep] = useState(
+    savedDraft && initialDraft.step,
+  );
+  const form = useTripForm(initialDraft.values, departLimits);
+  const steps = useSteps(form, initialDraft.step);
+  const { getValues, setValue, watch } = form;
+  const { step } = steps;
+
+  useEffect(() => {
+    if (
+      latestOrigin &&
+      getValues('origin') === '' &&
+      getValues('destination') !== latestOrigin
+    ) {
+      setValue('origin', latestOrigin);
+    }
+  }, [getValues, latestOrigin, setValue]);
+
+  const saveCurrentDraft = useEffectEvent(() => {
+    const values = getValues();
+    const hasInput =
+      values.origin !== latestOrigin ||
+      values.destination !== '' ||
+      values.departDate !== '';
+    if (hasInput) {
+      saveDraft({ values, step });
+    }
+  });
+
+  useEffect(() => {
+    saveCurrentDraft();
+    return watch(() => saveCurrentDraft()).unsubscribe;
+  }, [step, watch]);
+
+  function startOver(): void {
+    form.reset({ ...defaultValues, origin: latestOrigin });
+    steps.goToStep('route');
+    setResumedStep(undefined);
+    discardDraft();
+  }
+
+  return {
+    form,
+    steps,
+    departLimits,
+    isResumed: step === resumedStep,
+    startOver,
+    discardDraft,
+  };
+}
