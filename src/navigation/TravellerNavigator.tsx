@@ -3,6 +3,9 @@ import { JoinPoolScreen } from '../screens/JoinPool/JoinPool';
 import { NewRequestScreen } from '../screens/NewRequest/NewRequest';
 import { PoolsScreen } from '../screens/Pools/Pools';
 import { RequestsScreen } from '../screens/Requests/Requests';
+import { CompareScreen } from '../screens/Compare/Compare';
+import { OfferDetailScreen } from '../screens/OfferDetail/OfferDetail';
+import { RequestDetailScreen } from '../screens/RequestDetail/RequestDetail';
 import { Stack, stackOptions } from './Stack';
 import { Tab, TabNavigator } from './TabNavigator';
 
@@ -16,6 +19,9 @@ export function TravellerNavigator(): ReactElement {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Screen name="JoinPool" component={JoinPoolScreen} />
+      <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
+      <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
     </Stack.Navigator>
   );
 }

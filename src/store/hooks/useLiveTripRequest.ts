@@ -36,3 +36,17 @@ export function useLiveTripRequest(
     refetch: () => Promise.all([requestQuery.refetch(), offersQuery.refetch()]),
   };
 }
+
+/** One offer with its trip request. It is loading while the cached offers lack `offerId`. */
+export function useLiveOffer(
+  requestId: string,
+  offerId: string,
+): QueryResult<{ tripRequest: TripRequest; offer: Offer }> {
+  const { currentData, ...query } = useLiveTripRequest(requestId);
+  const offer = currentData?.offers.find(({ id }) => id === offerId);
+  return {
+    ...query,
+    currentData: currentData &&
+      offer && { tripRequest: currentData.tripRequest, offer },
+  };
+}
