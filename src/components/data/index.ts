@@ -1,3 +1,4 @@
+export { FormSubmitButton } from './FormSubmitButton';
 export { PagedList } from './PagedList';
 export { QueryView } from './QueryView';
 export { RefetchErrorNotice } from './RefetchErrorNotice';

@@ -1,0 +1,3 @@
+export { NewPasswordField } from './NewPasswordField';
+export { ProfileFields } from './ProfileFields';
+export { useProfileForm } from './useProfileForm';
