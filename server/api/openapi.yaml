@@ -2307,6 +2307,7 @@ components:
               agencyId,
               agencyStatus,
               chatThreadId,
+              readSequence,
               timeline,
               passportAccess,
               attachments,
@@ -2321,6 +2322,9 @@ components:
             agencyVerifiedAt: { $ref: '#/components/schemas/Instant' }
             paymentInstructions: { type: string }
             chatThreadId: { $ref: '#/components/schemas/Uuid' }
+            readSequence:
+              type: integer
+              description: The `sequence` of the last message that the caller read, or 0.
             timeline:
               type: array
               items: { $ref: '#/components/schemas/TimelineEntry' }

@@ -107,6 +107,7 @@ func (b Booking) ToResponse(role api.Role, timeline []TimelineEntry, attachments
 		TotalPrice:         summary.TotalPrice,
 		OfferSnapshot:      b.OfferSnapshot,
 		ChatThreadID:       b.ID,
+		ReadSequence:       b.TravellerReadSequence,
 		UnreadMessageCount: b.UnreadMessageCount,
 		PassportAccess: api.PassportAccess{
 			Count:        b.Trip.Adults + b.Trip.Children + b.Trip.Infants,
@@ -120,6 +121,9 @@ func (b Booking) ToResponse(role api.Role, timeline []TimelineEntry, attachments
 		CreatedAt:      b.CreatedAt,
 	}
 	response.OfferSnapshot.AgencyName = summary.AgencyName
+	if role == api.RoleAgent {
+		response.ReadSequence = b.AgentReadSequence
+	}
 	if !b.isRestrictedBySuspension() {
 		response.PaymentInstructions = b.PaymentInstructions
 	}
