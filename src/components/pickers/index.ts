@@ -3,7 +3,7 @@ export { AirportFilterChip } from './AirportFilterChip';
 export { AirportPicker } from './AirportPicker';
 export { CountryField } from './CountryField';
 export { CurrencyField } from './CurrencyField';
-export { DateTimeField } from './DateTimeField';
 export { DateField } from './DateField';
 export { OptionFilterChip } from './OptionFilterChip';
 export { StarsField } from './StarsField';
+export { TimeField } from './TimeField';
