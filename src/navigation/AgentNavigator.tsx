@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AgencyOfferScreen } from '../screens/AgencyOffer/AgencyOffer';
+import { MarketScreen } from '../screens/Market/Market';
+import { MyOffersScreen } from '../screens/MyOffers/MyOffers';
+import { OfferEditorScreen } from '../screens/OfferEditor/OfferEditor';
 import { Stack, stackOptions } from './Stack';
 import { Tab, TabNavigator } from './TabNavigator';
 
@@ -7,6 +10,12 @@ export function AgentNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={AgentTabs} />
+      <Stack.Screen
+        name="OfferEditor"
+        component={OfferEditorScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen name="AgencyOffer" component={AgencyOfferScreen} />
     </Stack.Navigator>
   );
 }
@@ -14,7 +23,8 @@ export function AgentNavigator(): ReactElement {
 function AgentTabs(): ReactElement {
   return (
     <TabNavigator>
-      <Tab.Screen name="Market" component={View} />
+      <Tab.Screen name="Market" component={MarketScreen} />
+      <Tab.Screen name="MyOffers" component={MyOffersScreen} />
     </TabNavigator>
   );
 }

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/data';
+import { MarketItemBanner, OfferScreenSkeleton } from '../../components/market';
+import { Button, Footer, Header, Screen } from '../../components/ui';
+import type { StackScreenProps } from '../../navigation/routes';
+import {
+  AGENCY_OFFER_EVENTS,
+  useGetAgencyOfferQuery,
+} from '../../store/api/agencyOffers.api';
+import { useLiveRefetch, useUserRoom } from '../../store/hooks';
+import { AgencyOfferDetails } from './AgencyOfferDetails';
+
+export function AgencyOfferScreen({
+  navigation,
+  route,
+}: StackScreenProps<'AgencyOffer'>): ReactElement {
+  const { t } = useTranslation('myOffers');
+  const query = useGetAgencyOfferQuery(route.params.offerId);
+  useLiveRefetch(query, useUserRoom(), AGENCY_OFFER_EVENTS);
+
+  return (
+    <Screen>
+      <Header title={t('detailTitle')} onBack={navigation.goBack} />
+      <QueryView query={query} skeleton={<OfferScreenSkeleton />}>
+        {agencyOffer => {
+          const { offer, item } = agencyOffer;
+          const canRevise = offer.allowedActions.includes('revise');
+          return (
+            <>
+              <MarketItemBanner item={item} />
+              <AgencyOfferDetails agencyOffer={agencyOffer} />
+              {(canRevise || item.allowedActions.includes('submit')) && (
+                <Footer>
+                  <Button
+                    label={t(canRevise ? 'revise' : 'offerAgain')}
+                    onPress={() =>
+                      navigation.navigate('OfferEditor', {
+                        marketItemId: item.id,
+                      })
+                    }
+                  />
+                </Footer>
+              )}
+            </>
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
+}
