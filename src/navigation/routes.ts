@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { GoogleCredential, SignUpRole } from '../types/api.generated';
 import type { TripRequest } from '../types/api.generated';
 
 /** The tabs of every role. Each role's navigator registers its own. */
@@ -20,7 +21,20 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   // Signed out
+  Slides: undefined;
   Welcome: undefined;
+  /** With `credential`, the choice completes a Google sign-in. */
+  RoleChoice: { credential: GoogleCredential } | undefined;
+  SignUp: { role: SignUpRole };
+  SignIn: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+  LinkGoogle: { credential: GoogleCredential };
+
+  // Signed in, until the user's `setupStep` is `complete`
+  VerifyEmail: undefined;
+  ProfileSetup: undefined;
+  AgencyRegistration: undefined;
 
   // Every role
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -49,6 +63,7 @@ export type StackRoutes = {
   JoinPool: { poolId: string };
 
   // Agents
+  AgencyResubmission: undefined;
   OfferEditor: { marketItemId: string };
   AgencyOffer: { offerId: string };
 };

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { isolateText, useFormatters } from '../../libs/format';
+import { spacing } from '../../libs/theme';
+import { useGetCurrentUserQuery } from '../../store/api/account.api';
+import { useCurrentUser } from '../../store/hooks';
+import type { Agency } from '../../types/api.generated';
+import { usePullToRefresh } from '../data';
+import { Button, Card, EmptyState, InfoRow, Notice } from '../ui';
+import { DetailRow } from './DetailRow';
+import { LicenceDetails } from './LicenceDetails';
+
+interface ContentProps {
+  agency: Agency;
+}
+
+/** Replaces Market's content while the user's agency is not verified. `useUserSync` keeps it live. */
+export function AgencyStatusView(): ReactElement {
+  const { agency } = useCurrentUser();
+  const refreshControl = usePullToRefresh(useGetCurrentUserQuery().refetch);
+
+  return (
+    <ScrollView
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    >
+      {agency?.status === 'pending' && <PendingContent agency={agency} />}
+      {agency?.status === 'rejected' && <RejectedContent agency={agency} />}
+      {agency?.status === 'suspended' && <SuspendedContent agency={agency} />}
+    </ScrollView>
+  );
+}
+
+function PendingContent({ agency }: ContentProps): ReactElement {
+  const { t } = useTranslation('agency');
+  const { formatDate } = useFormatters();
+
+  return (
+    <>
+      <EmptyState
+        icon="timer-sand"
+        title={t('pending.title')}
+        message={t('pending.message')}
+      />
+      <Card>
+        <LicenceDetails agency={agency} />
+        <DetailRow
+          icon="calendar-outline"
+          label={t('submittedAt')}
+          value={formatDate(agency.submittedAt)}
+        />
+      </Card>
+    </>
+  );
+}
+
+function RejectedContent({ agency }: ContentProps): ReactElement {
+  const { t } = useTranslation('agency');
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <EmptyState
+        icon="file-document-alert-outline"
+        tone="danger"
+        title={t('rejected.title')}
+        message={t('rejected.message')}
+      />
+      <ReasonNotice agency={agency} />
+      <Button
+        label={t('rejected.resubmit')}
+        onPress={() => navigation.navigate('AgencyResubmission')}
+      />
+    </>
+  );
+}
+
+function SuspendedContent({ agency }: ContentProps): ReactElement {
+  const { t } = useTranslation('agency');
+
+  return (
+    <>
+      <EmptyState
+        icon="pause-circle-outline"
+        tone="danger"
+        title={t('suspended.title')}
+        message={t('suspended.message')}
+      />
+      <ReasonNotice agency={agency} />
+      <Card>
+        <InfoRow
+          icon="tag-off-outline"
+          title={t('suspended.offersTitle')}
+          description={t('suspended.offersMessage')}
+        />
+        <InfoRow
+          icon="ticket-confirmation-outline"
+          title={t('suspended.bookingsTitle')}
+          description={t('suspended.bookingsMessage')}
+        />
+      </Card>
+    </>
+  );
+}
+
+function ReasonNotice({ agency }: ContentProps): ReactElement | null {
+  const { t } = useTranslation('agency');
+
+  if (!agency.rejectReason) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="message-alert-outline"
+      title={t('reviewerReason')}
+      message={isolateText(agency.rejectReason)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+});

@@ -1,0 +1,4 @@
+export { AgencyStatusBadge } from './AgencyStatusBadge';
+export { AgencyStatusView } from './AgencyStatusView';
+export { DetailRow } from './DetailRow';
+export { LicenceDetails } from './LicenceDetails';

@@ -1,0 +1,2 @@
+export { FileSourceSheet } from './FileSourceSheet';
+export { getFileIcon } from './getFileIcon';
