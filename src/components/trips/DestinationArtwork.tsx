@@ -56,19 +56,22 @@ interface DestinationArtworkProps {
   airportCode: string;
   /** Content drawn over the artwork, which then gets a scrim. Use the `onImage` color. */
   children?: ReactNode;
+  /** Text at the top of a small tile needs none, because every sky starts dark. */
+  hasScrim?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function DestinationArtwork({
   airportCode,
   children,
+  hasScrim = Boolean(children),
   style,
 }: DestinationArtworkProps): ReactElement {
   const styles = useStyles();
 
   return (
     <View style={[styles.frame, style]}>
-      <Background airportCode={airportCode} hasScrim={Boolean(children)} />
+      <Background airportCode={airportCode} hasScrim={hasScrim} />
       {children}
     </View>
   );

@@ -38,7 +38,11 @@ export function DestinationIdeas({
             aria-label={t('route.flyTo', { city: formatCity(code) })}
             onPress={() => onSelect(code)}
           >
-            <DestinationArtwork airportCode={code} style={styles.tile}>
+            <DestinationArtwork
+              airportCode={code}
+              hasScrim={false}
+              style={styles.tile}
+            >
               <Text weight="semibold" color="onImage">
                 {formatCity(code)}
               </Text>

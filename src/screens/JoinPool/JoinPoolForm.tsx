@@ -40,6 +40,13 @@ export function JoinPoolForm({
         submitCount={submitCount}
         footer={
           <>
+            {pool.status !== 'open' && (
+              <Notice
+                tone="accent"
+                title={t('closedTitle')}
+                message={t('closedMessage')}
+              />
+            )}
             {errors.root?.message && (
               <Notice tone="danger" message={errors.root.message} />
             )}
@@ -52,19 +59,13 @@ export function JoinPoolForm({
         }
       >
         <PoolCard pool={pool} />
-        {pool.status === 'open' ? (
+        {pool.status === 'open' && (
           <PrivacyOptions
             order={['pool', 'private']}
             poolLabel={t('poolOption')}
             poolDescription={t('poolDescription', {
               time: formatInstant(pool.windowEndsAt),
             })}
-          />
-        ) : (
-          <Notice
-            tone="accent"
-            title={t('closedTitle')}
-            message={t('closedMessage')}
           />
         )}
         <SectionTitle title={t('dates')} />

@@ -57,13 +57,14 @@ export function useJoinPoolForm(
   const [createTripRequest] = useCreateTripRequestMutation();
   const getIdempotencyKey = useIdempotencyKey();
   const showServerErrors = useServerErrors(form);
-  const { setValue } = form;
+  const { clearErrors, setValue } = form;
 
   useEffect(() => {
     if (pool.status !== 'open') {
       setValue('privacy', 'private');
+      clearErrors('root');
     }
-  }, [pool.status, setValue]);
+  }, [clearErrors, pool.status, setValue]);
 
   function postTripRequest(values: TripValues): Promise<TripRequest> {
     const idempotencyKey = getIdempotencyKey(toTripRequestInput(values));

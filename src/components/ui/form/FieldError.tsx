@@ -1,4 +1,4 @@
-import { useCallback, useContext } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,22 +14,23 @@ interface FieldErrorProps {
 /** A field's error message. The enclosing FormScrollView scrolls to the first one. */
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
   const errorViews = useContext(ErrorViewsContext);
-  const registerView = useCallback(
-    (view: View) => {
-      errorViews?.add(view);
-      return () => {
-        errorViews?.delete(view);
-      };
-    },
-    [errorViews],
-  );
+  const viewRef = useRef<View>(null);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!view) {
+      return;
+    }
+    errorViews?.add(view);
+    return () => void errorViews?.delete(view);
+  }, [errorViews, message]);
 
   if (!message) {
     return null;
   }
   return (
     <View
-      ref={registerView}
+      ref={viewRef}
       accessible
       role="alert"
       aria-live="polite"

@@ -22,6 +22,7 @@ export function TextInput({
 }: TextInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { isRtl } = useLocale();
+  const fonts = isRtl ? fontFamilies.arabic : fontFamilies.latin;
   // A sheet moves clear of the keyboard only for its own input component.
   const Input = (
     useContext(IsInSheetContext) ? BottomSheetTextInput : NativeTextInput
@@ -37,7 +38,10 @@ export function TextInput({
         styles.input,
         isRtl ? styles.rtlLayout : styles.ltrLayout,
         isLtr && styles.ltrText,
-        { color: colors.text },
+        {
+          color: colors.text,
+          fontFamily: inputProps.value ? fonts.medium : fonts.regular,
+        },
         style,
       ]}
       {...inputProps}
@@ -54,7 +58,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   // Unlike Text, TextInput does not mirror its alignment.
-  ltrLayout: { fontFamily: fontFamilies.latin.medium, textAlign: 'left' },
-  rtlLayout: { fontFamily: fontFamilies.arabic.medium, textAlign: 'right' },
+  ltrLayout: { textAlign: 'left' },
+  rtlLayout: { textAlign: 'right' },
   ltrText: { writingDirection: 'ltr' },
 });
