@@ -14,8 +14,8 @@ import (
 
 const deletionDeadline = 30 * 24 * time.Hour
 
-// personalText is in every free text and file name of createUsedBooking, because either party can
-// write about the other.
+// personalText is the free text in the bookings of createUsedBooking. Either party can write about
+// the other, so either deletion must remove it.
 const personalText = "about-both-parties"
 
 // createUsedBooking returns a ticketed booking whose two parties have used every feature.
@@ -52,6 +52,8 @@ func deleteAndAdvanceToDeadline(server *testserver.Server, client *testserver.Cl
 // deletion, and none of them after it.
 func assertDeletionErases(t *testing.T, server *testserver.Server, client *testserver.Client, otherValues ...string) {
 	t.Helper()
+	const linkGoogleSQL = "INSERT INTO google_identities (issuer, subject, user_id, created_at) VALUES ('google', ?, ?, now())"
+	require.NoError(t, server.DB.Exec(linkGoogleSQL, personalText, client.User.ID).Error)
 	dumpBefore := server.DumpDatabase()
 	deleteAndAdvanceToDeadline(server, client)
 	server.RunJobs()

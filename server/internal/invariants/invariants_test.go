@@ -4,7 +4,6 @@ package invariants_test
 
 import (
 	"flag"
-	"maps"
 	"math/rand/v2"
 	"sync"
 	"testing"
@@ -13,7 +12,6 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
-	"safarsouq/server/api"
 	"safarsouq/server/internal/config"
 	"safarsouq/server/internal/model"
 	"safarsouq/server/internal/testserver"
