@@ -63,6 +63,7 @@ func subscribeWithBackoff(t *testing.T, instance *process, accessToken string) (
 		if delay > testserver.WaitTimeout {
 			return nil, err
 		}
+		t.Logf("retrying after: %v", err)
 		time.Sleep(rand.N(delay))
 	}
 }

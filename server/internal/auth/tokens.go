@@ -2,6 +2,9 @@ package auth
 
 import (
 	"context"
+	"database/sql"
+	"errors"
+	"fmt"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
@@ -9,7 +12,6 @@ import (
 
 	"safarsouq/server/api"
 	"safarsouq/server/internal/apperror"
-	"safarsouq/server/internal/database"
 	"safarsouq/server/internal/model"
 )
 
@@ -40,14 +42,29 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (model.A
 	if err := s.parseToken(accessToken, accessTokenAudience, &claims); err != nil {
 		return model.Actor{}, time.Time{}, err
 	}
-	user, err := database.FindActiveUser(s.db.WithContext(ctx), claims.UserID)
+	actor, err := s.findActor(ctx, claims)
+	return actor, claims.ExpiresAt.Time, err
+}
+
+// findActor runs on every call, so it reads only the columns that an Actor is made from.
+func (s *Service) findActor(ctx context.Context, claims accessClaims) (model.Actor, error) {
+	const query = `SELECT role, name, email_verified_at, agency_id, coalesce(agencies.status, '')
+		FROM users LEFT JOIN agencies ON agencies.id = agency_id
+		WHERE users.id = ? AND token_version = ? AND deletion_requested_at IS NULL`
+	user := model.User{ID: claims.UserID}
+	var agencyStatus api.AgencyStatus
+	err := s.db.WithContext(ctx).Raw(query, claims.UserID, claims.TokenVersion).Row().
+		Scan(&user.Role, &user.Name, &user.EmailVerifiedAt, &user.AgencyID, &agencyStatus)
+	if errors.Is(err, sql.ErrNoRows) {
+		return model.Actor{}, errInvalidToken
+	}
 	if err != nil {
-		return model.Actor{}, time.Time{}, err
+		return model.Actor{}, fmt.Errorf("find actor %s: %w", claims.UserID, err)
 	}
-	if user.TokenVersion != claims.TokenVersion {
-		return model.Actor{}, time.Time{}, errInvalidToken
+	if user.AgencyID != nil {
+		user.Agency = &model.Agency{ID: *user.AgencyID, Status: agencyStatus}
 	}
-	return model.NewActor(user), claims.ExpiresAt.Time, nil
+	return model.NewActor(user), nil
 }
 
 func (s *Service) signAccessToken(user model.User) (string, error) {

@@ -30,13 +30,14 @@ func authenticateRequest(operations operationIndex, authService *auth.Service) g
 		if isPublic(operations.findOperation(c)) {
 			return
 		}
-		ctx := c.Request.Context()
+		ctx, cancel := context.WithTimeout(c.Request.Context(), handlerTimeout)
+		defer cancel()
 		actor, _, err := authService.Authenticate(ctx, strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
 		if err != nil {
 			writeProblem(c, err)
 			return
 		}
-		c.Request = c.Request.WithContext(context.WithValue(ctx, actorContextKey{}, actor))
+		c.Request = c.Request.WithContext(context.WithValue(c.Request.Context(), actorContextKey{}, actor))
 	}
 }
 

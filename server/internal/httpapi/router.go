@@ -53,13 +53,8 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 	router.NoRoute(func(c *gin.Context) { writeProblem(c, apperror.NewNotFound("no such route")) })
 
 	handlers := &Handlers{Services: dependencies.Services, db: dependencies.DB}
-	router.GET("/ws", gin.WrapH(&realtime.Handler{
-		Hub:           dependencies.Hub,
-		Clock:         dependencies.Clock,
-		Logger:        dependencies.Logger,
-		Authenticate:  handlers.Auth.Authenticate,
-		AuthorizeRoom: handlers.authorizeRoom,
-	}))
+	authorizer := realtime.Authorizer{Authenticate: handlers.Auth.Authenticate, AuthorizeRoom: handlers.authorizeRoom}
+	router.GET("/ws", gin.WrapH(realtime.NewHandler(dependencies.Hub, dependencies.Clock, dependencies.Logger, authorizer)))
 
 	// Validation reads the body, so it comes last.
 	apiRoutes := router.Group("",

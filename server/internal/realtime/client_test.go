@@ -2,6 +2,7 @@ package realtime_test
 
 import (
 	"context"
+	"log/slog"
 	"net/http/httptest"
 	"testing"
 	"time"
@@ -37,6 +38,18 @@ func publishEvents(publisher model.Publisher, room model.Room, eventCount int) [
 	return events
 }
 
+// connectToPermissiveHandler returns a client of a handler that allows every room.
+func connectToPermissiveHandler(
+	t *testing.T, server *testserver.Server, authenticate func(context.Context, string) (model.Actor, time.Time, error),
+) *testserver.Client {
+	t.Helper()
+	allowRoom := func(context.Context, model.Actor, model.Room) error { return nil }
+	authorizer := realtime.Authorizer{Authenticate: authenticate, AuthorizeRoom: allowRoom}
+	httpServer := httptest.NewServer(realtime.NewHandler(server.Hub, server.Clock, slog.New(slog.DiscardHandler), authorizer))
+	t.Cleanup(httpServer.Close)
+	return server.CreateTraveller().WithServerURL(httpServer.URL)
+}
+
 func TestSocket_ClosesWithoutAuthenticationAfter5Seconds(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
@@ -45,6 +58,31 @@ func TestSocket_ClosesWithoutAuthenticationAfter5Seconds(t *testing.T) {
 
 	server.Clock.Advance(5 * time.Second)
 
+	socket.WaitForClose()
+}
+
+func TestSocket_StaysOpenWhileServerIsSlowToAuthenticate(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	authenticateSlowly := func(ctx context.Context, accessToken string) (model.Actor, time.Time, error) {
+		server.Clock.Advance(time.Minute)
+		return server.Auth.Authenticate(ctx, accessToken)
+	}
+
+	socket := connectToPermissiveHandler(t, server, authenticateSlowly).OpenSocket()
+
+	assert.Equal(t, api.RealtimeReplyTypeSubscribed, socket.Subscribe("market").Type)
+}
+
+func TestSocket_ClosesAsUnavailableWhenDatabaseIsUnreachable(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	user := server.CreateTraveller()
+	server.InterruptDatabase()
+
+	socket := user.OpenSocket()
+
+	assert.Equal(t, new(api.RealtimeErrorCodeUnavailable), socket.ReadReply().Code)
 	socket.WaitForClose()
 }
 
@@ -152,18 +190,11 @@ func TestSubscribe_DeliversOnceAfterRepeatedSubscription(t *testing.T) {
 func TestSubscribe_Refuses51stRoom(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	permissiveServer := httptest.NewServer(&realtime.Handler{
-		Hub:           server.Hub,
-		Clock:         server.Clock,
-		Authenticate:  server.Auth.Authenticate,
-		AuthorizeRoom: func(context.Context, model.Actor, model.Room) error { return nil },
-	})
-	defer permissiveServer.Close()
 	rooms := make([]model.Room, 50)
 	for index := range rooms {
 		rooms[index] = model.PoolRoom(model.NewID())
 	}
-	socket := server.CreateTraveller().WithServerURL(permissiveServer.URL).OpenSocket(rooms...)
+	socket := connectToPermissiveHandler(t, server, server.Auth.Authenticate).OpenSocket(rooms...)
 
 	assert.Equal(t, new(api.RealtimeErrorCodeRoomLimit), socket.Subscribe("market").Code)
 }
