@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
+import { AccountScreen } from '../screens/Account/Account';
 import { AgencyOfferScreen } from '../screens/AgencyOffer/AgencyOffer';
 import { MarketScreen } from '../screens/Market/Market';
 import { MyOffersScreen } from '../screens/MyOffers/MyOffers';
 import { OfferEditorScreen } from '../screens/OfferEditor/OfferEditor';
+import { accountScreens } from './accountScreens';
+import { renderNotificationLayout } from './notifications/NotificationLayout';
 import { Stack, stackOptions } from './Stack';
 import { Tab, TabNavigator } from './TabNavigator';
 
 export function AgentNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator
+      screenOptions={stackOptions}
+      layout={renderNotificationLayout}
+    >
       <Stack.Screen name="Tabs" component={AgentTabs} />
       <Stack.Screen
         name="OfferEditor"
@@ -16,6 +22,7 @@ export function AgentNavigator(): ReactElement {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Screen name="AgencyOffer" component={AgencyOfferScreen} />
+      {accountScreens}
     </Stack.Navigator>
   );
 }
@@ -25,6 +32,7 @@ function AgentTabs(): ReactElement {
     <TabNavigator>
       <Tab.Screen name="Market" component={MarketScreen} />
       <Tab.Screen name="MyOffers" component={MyOffersScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
     </TabNavigator>
   );
 }

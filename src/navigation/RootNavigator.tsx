@@ -12,6 +12,7 @@ import { useLocale } from '../libs/i18n';
 import { useTheme } from '../libs/theme';
 import { useDependencies } from '../services/dependencies';
 import { CurrentUserContext, useAppSelector } from '../store/hooks/useStore';
+import { useReceiveAppLinks } from './notifications/useAppLinks';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -34,6 +35,8 @@ export function RootNavigator({
       border: colors.border,
     },
   };
+
+  useReceiveAppLinks();
 
   return (
     <View style={[styles.root, { direction }]}>

@@ -2,11 +2,15 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import type { TFunction } from 'i18next';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { UnreadBadge } from '../components/notifications';
 import { Icon, Text, type IconName } from '../components/ui';
 import { spacing } from '../libs/theme';
+import { useUnreadCounts } from '../store/api/notifications.api';
 import type { TabRoutes } from './routes';
 
 /** A shorter bar clips Arabic labels. */
@@ -32,13 +36,19 @@ const TAB_ICONS: Record<
 export const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator({ children }: PropsWithChildren): ReactElement {
-  const { t } = useTranslation('navigation');
+  const { t } = useTranslation(['navigation', 'notifications']);
   const insets = useSafeAreaInsets();
+  const { requests, offers, bookings } = useUnreadCounts();
+  const unreadCountsByTab: Partial<Record<keyof TabRoutes, number>> = {
+    Requests: requests,
+    MyOffers: offers,
+    Bookings: bookings,
+  };
 
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
-        ...getTabOptions(route.name, t(route.name)),
+        ...getTabOptions(route.name, unreadCountsByTab[route.name] ?? 0, t),
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: spacing.xxs,
@@ -53,19 +63,27 @@ export function TabNavigator({ children }: PropsWithChildren): ReactElement {
 
 function getTabOptions(
   name: keyof TabRoutes,
-  label: string,
+  unreadCount: number,
+  t: TFunction<['navigation', 'notifications']>,
 ): BottomTabNavigationOptions {
   const icons = TAB_ICONS[name];
+  const label = t(name);
   return {
     headerShown: false,
-    tabBarAccessibilityLabel: label,
+    tabBarAccessibilityLabel:
+      unreadCount > 0
+        ? t('notifications:labelWithUnread', { label, total: unreadCount })
+        : label,
     tabBarLabelPosition: 'below-icon',
     tabBarIcon: ({ focused }) => (
-      <Icon
-        name={focused ? icons.focused : icons.unfocused}
-        size={26}
-        color={focused ? 'text' : 'textMuted'}
-      />
+      <>
+        <Icon
+          name={focused ? icons.focused : icons.unfocused}
+          size={26}
+          color={focused ? 'text' : 'textMuted'}
+        />
+        <UnreadBadge count={unreadCount} style={styles.badge} />
+      </>
     ),
     tabBarLabel: ({ focused }) => (
       <Text
@@ -80,3 +98,5 @@ function getTabOptions(
     ),
   };
 }
+
+const styles = StyleSheet.create({ badge: { top: -5, start: 18 } });

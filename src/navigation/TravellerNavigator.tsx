@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AccountScreen } from '../screens/Account/Account';
 import { JoinPoolScreen } from '../screens/JoinPool/JoinPool';
 import { NewRequestScreen } from '../screens/NewRequest/NewRequest';
 import { PoolsScreen } from '../screens/Pools/Pools';
@@ -6,12 +7,17 @@ import { RequestsScreen } from '../screens/Requests/Requests';
 import { CompareScreen } from '../screens/Compare/Compare';
 import { OfferDetailScreen } from '../screens/OfferDetail/OfferDetail';
 import { RequestDetailScreen } from '../screens/RequestDetail/RequestDetail';
+import { accountScreens } from './accountScreens';
+import { renderNotificationLayout } from './notifications/NotificationLayout';
 import { Stack, stackOptions } from './Stack';
 import { Tab, TabNavigator } from './TabNavigator';
 
 export function TravellerNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator
+      screenOptions={stackOptions}
+      layout={renderNotificationLayout}
+    >
       <Stack.Screen name="Tabs" component={TravellerTabs} />
       <Stack.Screen
         name="NewRequest"
@@ -22,6 +28,7 @@ export function TravellerNavigator(): ReactElement {
       <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
       <Stack.Screen name="Compare" component={CompareScreen} />
+      {accountScreens}
     </Stack.Navigator>
   );
 }
@@ -31,6 +38,7 @@ function TravellerTabs(): ReactElement {
     <TabNavigator>
       <Tab.Screen name="Requests" component={RequestsScreen} />
       <Tab.Screen name="Pools" component={PoolsScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
     </TabNavigator>
   );
 }

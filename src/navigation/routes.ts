@@ -38,9 +38,15 @@ export type StackRoutes = {
 
   // Every role
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  EditProfile: undefined;
+  ChangePassword: undefined;
+  StoredData: undefined;
+  Licences: undefined;
+  DeleteAccount: undefined;
 
   // Travellers and agents
   Notifications: undefined;
+  NotificationSettings: undefined;
   AgencyProfile: { agencyId: string };
   Booking: {
     bookingId: string;

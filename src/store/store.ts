@@ -11,6 +11,7 @@ import { createHttpClient } from '../services/http.service';
 import { createRealtimeClient } from '../services/realtime.service';
 import { createTokenStore } from '../services/token.service';
 import { api } from './api/api';
+import { appLinkSlice } from './appLink.slice';
 import {
   clockOffsetMeasured,
   connectionSlice,
@@ -26,6 +27,7 @@ import { endSession, restoreSession } from './session.thunks';
 
 export interface RootState {
   api: ReturnType<typeof api.reducer>;
+  appLink: ReturnType<typeof appLinkSlice.reducer>;
   connection: ReturnType<typeof connectionSlice.reducer>;
   drafts: ReturnType<typeof draftsSlice.reducer>;
   preferences: ReturnType<typeof preferencesSlice.reducer>;
@@ -76,17 +78,19 @@ export async function loadStore(
     flushStorage: () => persistor.flush(),
   };
 
+  const reducer = {
+    api: persistSlice(api, storage, queryPersistence),
+    appLink: appLinkSlice.reducer,
+    connection: persistSlice(connectionSlice, storage, {
+      whitelist: ['clockOffsetMs'],
+    }),
+    drafts: persistSlice(draftsSlice, storage),
+    preferences: persistSlice(preferencesSlice, storage),
+    recentAirports: persistSlice(recentAirportsSlice, storage),
+    session: persistSlice(sessionSlice, storage),
+  };
   const store: LoadedStore['store'] = configureStore({
-    reducer: {
-      api: persistSlice(api, storage, queryPersistence),
-      connection: persistSlice(connectionSlice, storage, {
-        whitelist: ['clockOffsetMs'],
-      }),
-      drafts: persistSlice(draftsSlice, storage),
-      preferences: persistSlice(preferencesSlice, storage),
-      recentAirports: persistSlice(recentAirportsSlice, storage),
-      session: persistSlice(sessionSlice, storage),
-    },
+    reducer,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

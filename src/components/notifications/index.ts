@@ -1,2 +1,4 @@
+export { NotificationBanner } from './NotificationBanner';
 export { NotificationBell } from './NotificationBell';
 export { UnreadBadge } from './UnreadBadge';
+export { useNotificationContent } from './useNotificationContent';

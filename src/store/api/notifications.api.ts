@@ -43,7 +43,7 @@ const NO_UNREAD: UnreadCounts = {
   bookings: 0,
 };
 
-/** Reads the cached counts without a call. `NotificationCenter` keeps them current. */
+/** Reads the cached counts without a call. `useUnreadSync` keeps them current. */
 export function useUnreadCounts(): UnreadCounts {
   const { data } = notificationsApi.endpoints.getUnreadCounts.useQueryState();
   return data ?? NO_UNREAD;
