@@ -1,11 +1,21 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ProfileSetupScreen } from '../screens/ProfileSetup/ProfileSetup';
+import { VerifyEmailScreen } from '../screens/VerifyEmail/VerifyEmail';
+import { useCurrentUser } from '../store/hooks';
 import { Stack, stackOptions } from './Stack';
 
+/** Shows the step that the server names. Completing a step changes `setupStep`. */
 export function SetupNavigator(): ReactElement {
+  const { setupStep } = useCurrentUser();
+
   return (
     <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="Welcome" component={View} />
+      {setupStep === 'verify_email' && (
+        <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+      )}
+      {setupStep !== 'verify_email' && (
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      )}
     </Stack.Navigator>
   );
 }

@@ -10,7 +10,7 @@ import { useServerErrors } from '../errors';
 
 interface ApiFormOptions<Values extends FieldValues> {
   schema: ZodType<Values, Values>;
-  defaultValues: DefaultValues<Values>;
+  defaultValues: NoInfer<DefaultValues<Values>>;
   /** Receives valid values. A rejection is shown on the fields, or as `errors.root`. */
   onSubmit: (values: Values) => Promise<unknown>;
 }
