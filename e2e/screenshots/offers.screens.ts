@@ -170,7 +170,7 @@ test('pool member', async ({ openApp, t, language }) => {
   const tripRequest = await postTripRequest(traveller, trip);
   const page = await openApp(traveller);
 
-  await openRequest(page, /Malé|مالي/);
+  await openRequest(page, /Mal[eé]|ماليه/);
   await expect(
     page.getByText(t('requestDetail:waiting.poolMessage')),
   ).toBeVisible();

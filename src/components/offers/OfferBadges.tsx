@@ -44,12 +44,13 @@ export function OfferBadges({
   }
   // An offer with a warning keeps a true label, but not the color of a recommendation.
   const rankTone = offer.warnings.length > 0 ? 'neutral' : 'success';
+  const isRevised = offer.status === 'revised';
   return (
     <View style={styles.row}>
       {isCheapest && <Badge label={t('cheapest')} tone={rankTone} />}
       {isFastest && <Badge label={t('fastest')} tone={rankTone} />}
-      {offer.isNew && <Badge label={t('new')} tone="accent" />}
-      {offer.status === 'revised' && <Badge label={t('updated')} tone="info" />}
+      {offer.isNew && !isRevised && <Badge label={t('new')} tone="accent" />}
+      {isRevised && <Badge label={t('updated')} tone="info" />}
     </View>
   );
 }

@@ -116,7 +116,7 @@ const useStyles = createStyles(({ colors }) => ({
   agency: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 150,
+    flexBasis: 132,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

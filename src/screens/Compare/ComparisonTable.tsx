@@ -45,7 +45,7 @@ export function ComparisonTable({
   return (
     <ScrollView horizontal bounces={false}>
       <View style={{ width }}>
-        <View style={styles.columns}>
+        <View style={[styles.columns, styles.header]}>
           {offers.map(offer => (
             <Touchable
               key={offer.id}
@@ -124,6 +124,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  header: { borderBottomWidth: 1, borderBottomColor: colors.border },
   agency: {
     flex: 1,
     gap: spacing.xs,

@@ -61,18 +61,16 @@ export function useCellLines(): CellLines {
         ),
         ...toLines(
           'secondary',
-          format.joinFacts([
-            t('offers:each', {
-              price: format.formatPrice(offer.perPersonPrice, currency),
+          t('offers:each', {
+            price: format.formatPrice(offer.perPersonPrice, currency),
+          }),
+          compareAmounts(totalPrice, lowestPrice) > 0 &&
+            t('more', {
+              price: format.formatPrice(
+                subtractAmounts(totalPrice, lowestPrice),
+                currency,
+              ),
             }),
-            compareAmounts(totalPrice, lowestPrice) > 0 &&
-              t('more', {
-                price: format.formatPrice(
-                  subtractAmounts(totalPrice, lowestPrice),
-                  currency,
-                ),
-              }),
-          ]),
         ),
       ];
     },

@@ -58,7 +58,12 @@ function TripTitle({ trip }: { trip: Trip }): ReactElement {
       <Text role="heading" variant="largeTitle" color="onImage">
         {formatCity(trip.destination)}
       </Text>
-      <Text variant="subhead" weight="medium" color="onImage">
+      <Text
+        variant="subhead"
+        weight="medium"
+        color="onImage"
+        style={styles.summary}
+      >
         {joinFacts([
           formatTripSummary(trip),
           trip.hotelStars !== undefined &&
@@ -76,6 +81,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.imageBackground,
   },
   title: { minHeight: 80 },
+  // A long summary crosses the picture's sun.
+  summary: { textShadowColor: colors.imageBackground, textShadowRadius: 6 },
   sheetEdge: {
     height: radius.sheet,
     marginTop: -radius.sheet,

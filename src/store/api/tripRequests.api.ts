@@ -9,6 +9,7 @@ import type {
   TripRequestInput,
   TripRequestPage,
 } from '../../types/api.generated';
+import type { RootState } from '../store';
 import { api, LIST } from './api';
 import {
   createPageQuery,
@@ -80,6 +81,22 @@ function reuseUnchangedOffers(cachedOffers: Offer[], offers: Offer[]): Offer[] {
   return offers.map(offer =>
     copyWithStructuralSharing(cachedOffersById.get(offer.id), offer),
   );
+}
+
+/** Finds a trip request in the cached lists, to show while its own query loads. */
+export function selectListedTripRequest(
+  state: RootState,
+  requestId: string,
+): TripRequest | undefined {
+  const { util, endpoints } = tripRequestsApi;
+  return util
+    .selectCachedArgsForQuery(state, 'listTripRequests')
+    .flatMap(
+      filters =>
+        endpoints.listTripRequests.select(filters)(state).data?.pages ?? [],
+    )
+    .flatMap(page => page.items)
+    .find(tripRequest => tripRequest.id === requestId);
 }
 
 export const {
