@@ -1,0 +1,122 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestApp } from '../../../dev/testing/createTestApp';
+import { buildPage } from '../../../dev/testing/fixtures/market';
+import {
+  buildAgencyOffer,
+  buildMarketItem,
+  buildMarketItemDetail,
+  buildPoolItem,
+} from '../../../dev/testing/fixtures/marketItems';
+import { buildAgent } from '../../../dev/testing/fixtures/users';
+import { pressButton } from '../../../dev/testing/offerEditor';
+
+const cairoItem = buildMarketItem({ id: 'request-2', origin: 'CAI' });
+
+async function launchMarket(item = buildMarketItem()) {
+  const app = await createTestApp({ user: buildAgent() });
+  app.api.setResponse('GET /market', buildPage([item]));
+  await app.launch();
+  await screen.findByText('London to Dubai');
+  return app;
+}
+
+describe('Market', () => {
+  it("opens a request's editor", async () => {
+    const app = await launchMarket();
+    app.api.setResponse('GET /market/{id}', buildMarketItemDetail());
+
+    await pressButton('Make offer');
+
+    expect(
+      await screen.findByRole('button', { name: 'Submit offer' }),
+    ).toBeOnTheScreen();
+  });
+
+  it("shows the agency's own price", async () => {
+    await launchMarket(buildAgencyOffer().item);
+
+    expect(screen.getByText('You offered £1,236')).toBeOnTheScreen();
+  });
+
+  it('shows a pool as one row with its members and seats', async () => {
+    await launchMarket(buildPoolItem());
+
+    expect(screen.getByText('March · 3 members · 7 seats')).toBeOnTheScreen();
+  });
+
+  it('does not invite an offer on a pool of one', async () => {
+    await launchMarket(buildPoolItem({ missingMemberCount: 1 }));
+
+    expect(screen.getByText('Needs a second member')).toBeOnTheScreen();
+  });
+
+  it('lists the chosen view', async () => {
+    const app = await launchMarket();
+    app.api.setResponse('GET /market', ({ query }) =>
+      buildPage(query.view === 'closing_soon' ? [cairoItem] : []),
+    );
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Closing soon' }));
+
+    expect(await screen.findByText('Cairo to Dubai')).toBeOnTheScreen();
+  });
+
+  it('offers to clear filters that match nothing', async () => {
+    const app = await launchMarket();
+    app.api.setResponse('GET /market', ({ query }) =>
+      buildPage(query.cabin === 'first' ? [] : [buildMarketItem()]),
+    );
+    await pressButton('Cabin');
+    fireEvent.press(await screen.findByRole('radio', { name: 'First' }));
+
+    await pressButton('Clear filters');
+
+    expect(await screen.findByText('London to Dubai')).toBeOnTheScreen();
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    const app = await createTestApp({ user: buildAgent() });
+    app.api.setResponse('GET /market', ({ query }) =>
+      query.cursor
+        ? buildPage([cairoItem])
+        : buildPage([buildMarketItem()], 'page-2'),
+    );
+    await app.launch();
+
+    await waitFor(() => {
+      fireEvent(screen.getByText('London to Dubai'), 'endReached');
+      expect(screen.getByText('Cairo to Dubai')).toBeOnTheScreen();
+    });
+  });
+
+  it('counts only the posted requests that are not listed', async () => {
+    const app = await launchMarket();
+
+    for (const resourceId of ['request-1', 'request-2', 'request-3']) {
+      app.sockets.replayEvent({
+        type: 'request.created',
+        room: 'market',
+        resourceId,
+      });
+    }
+
+    expect(
+      await screen.findByRole('button', { name: '2 new requests' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('lists new requests when their pill is pressed', async () => {
+    const app = await launchMarket();
+    app.sockets.replayEvent({
+      type: 'request.created',
+      room: 'market',
+      resourceId: cairoItem.id,
+    });
+    await screen.findByText('1 new request');
+    app.api.setResponse('GET /market', buildPage([cairoItem]));
+
+    await pressButton('1 new request');
+
+    expect(await screen.findByText('Cairo to Dubai')).toBeOnTheScreen();
+  });
+});
