@@ -1,0 +1,2 @@
+export { OfferSummaryCard } from './OfferSummaryCard';
+export { useOtherPartyName, usePartyRole, type PartyRole } from './useParties';

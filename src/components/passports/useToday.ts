@@ -1,0 +1,9 @@
+import { toCalendarDate } from '../../libs/format';
+import { useServerTime } from '../../store/hooks';
+
+const TICK_INTERVAL_MS = 60_000;
+
+/** Today's calendar date, by the server's clock. */
+export function useToday(): string {
+  return toCalendarDate(useServerTime(TICK_INTERVAL_MS));
+}

@@ -1,0 +1,86 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOtherPartyName, usePartyRole } from '../../../components/bookings';
+import { QueryView } from '../../../components/data';
+import { Divider, EmptyState, Text } from '../../../components/ui';
+import { spacing } from '../../../libs/theme';
+import { useListMessagesInfiniteQuery } from '../../../store/api/messages.api';
+import { useLiveRefetch } from '../../../store/hooks';
+import type { Booking } from '../../../types/api.generated';
+import { ChatSkeleton } from './ChatSkeleton';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { useChatMessages } from './useChatMessages';
+import { useUnreadMessages } from './useUnreadMessages';
+
+export function Chat({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation('chat');
+  const insets = useSafeAreaInsets();
+  const role = usePartyRole();
+  const name = useOtherPartyName(booking);
+  const query = useListMessagesInfiniteQuery(booking.id);
+  useLiveRefetch(query, `booking:${booking.id}`, ['chat.message']);
+  const pages = query.currentData?.pages;
+  const history = useMemo(
+    () => pages?.flatMap(page => page.items) ?? [],
+    [pages],
+  );
+  const messages = useChatMessages(booking.id, history);
+  const firstUnreadSequence = useUnreadMessages(booking, history);
+
+  return (
+    // The keyboard covers the bottom inset, so the offset takes that padding back.
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
+      <View style={styles.fill}>
+        {messages.length > 0 ? (
+          <MessageList
+            query={query}
+            messages={messages}
+            otherPartyName={name}
+            firstUnreadSequence={firstUnreadSequence}
+          />
+        ) : (
+          <ScrollView contentContainerStyle={styles.placeholder}>
+            <QueryView query={query} skeleton={<ChatSkeleton />}>
+              {() => (
+                <EmptyState
+                  icon="message-text-outline"
+                  title={t('empty.title')}
+                  message={t(`empty.${role}`, { name })}
+                />
+              )}
+            </QueryView>
+          </ScrollView>
+        )}
+      </View>
+      <Divider />
+      <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+        {booking.allowedActions.includes('send_message') ? (
+          <Composer bookingId={booking.id} otherPartyName={name} />
+        ) : (
+          <Text variant="subhead" color="textMuted" align="center">
+            {t('closed')}
+          </Text>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  placeholder: { flexGrow: 1 },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,7 @@
+import type { Booking } from '../../../types/api.generated';
+
+export interface BookingSheetProps {
+  booking: Booking;
+  isOpen: boolean;
+  onClose: () => void;
+}

@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header, StepProgress } from '../../components/ui';
+import { useAndroidBack } from '../../libs/hooks/useAndroidBack';
+import { getPassportErrors } from '../../libs/passports';
+import type { Offer, TripRequest } from '../../types/api.generated';
+import { ConfirmationStep } from './ConfirmationStep';
+import { PassportStep } from './PassportStep';
+import type { Selection } from './useSelection';
+import { useTravellers } from './useTravellers';
+
+interface SelectionStepsProps {
+  tripRequest: TripRequest;
+  offer: Offer;
+  selection: Selection;
+  onClose: () => void;
+}
+
+/** One step for each traveller's passport, then the confirmation. */
+export function SelectionSteps({
+  tripRequest,
+  offer,
+  selection,
+  onClose,
+}: SelectionStepsProps): ReactElement {
+  const { t } = useTranslation('passports');
+  const travellers = useTravellers(tripRequest, offer);
+  const [acceptedOffer, setAcceptedOffer] = useState(offer);
+  const [stepIndex, setStepIndex] = useState(
+    () =>
+      travellers.find(({ passport }) => !passport)?.index ?? travellers.length,
+  );
+  const traveller = travellers[stepIndex];
+  const goBack = (): void => setStepIndex(stepIndex - 1);
+  useAndroidBack(stepIndex > 0, goBack);
+
+  function goForward(): void {
+    selection.clearError();
+    setStepIndex(stepIndex + 1);
+  }
+
+  function acceptChanges(): void {
+    selection.clearError();
+    setAcceptedOffer(offer);
+  }
+
+  async function confirmSelection(): Promise<void> {
+    const { error } = await selection.submit({
+      expectedVersion: acceptedOffer.version,
+      passports: travellers.flatMap(({ passport }) => passport ?? []),
+    });
+    const refusedTraveller = travellers.find(
+      ({ index }) => getPassportErrors(error, index).length > 0,
+    );
+    if (refusedTraveller) {
+      setStepIndex(refusedTraveller.index);
+    }
+  }
+
+  const progress = (
+    <StepProgress
+      stepNumber={stepIndex + 1}
+      stepCount={travellers.length + 1}
+    />
+  );
+
+  return (
+    <>
+      <Header
+        title={t('selection.title')}
+        {...(stepIndex > 0 ? { onBack: goBack } : { onClose })}
+      />
+      {traveller ? (
+        <PassportStep
+          key={stepIndex}
+          progress={progress}
+          requestId={tripRequest.id}
+          offer={offer}
+          traveller={traveller}
+          serverError={selection.error}
+          onNext={goForward}
+        />
+      ) : (
+        <ConfirmationStep
+          progress={progress}
+          offer={offer}
+          acceptedOffer={acceptedOffer}
+          travellers={travellers}
+          selection={selection}
+          onEditTraveller={setStepIndex}
+          onAcceptChanges={acceptChanges}
+          onConfirm={confirmSelection}
+        />
+      )}
+    </>
+  );
+}
