@@ -4,6 +4,8 @@ import { AgencyOfferScreen } from '../screens/AgencyOffer/AgencyOffer';
 import { MarketScreen } from '../screens/Market/Market';
 import { MyOffersScreen } from '../screens/MyOffers/MyOffers';
 import { OfferEditorScreen } from '../screens/OfferEditor/OfferEditor';
+import { BookingScreen } from '../screens/Booking/Booking';
+import { BookingsScreen } from '../screens/Bookings/Bookings';
 import { accountScreens } from './accountScreens';
 import { renderNotificationLayout } from './notifications/NotificationLayout';
 import { Stack, stackOptions } from './Stack';
@@ -22,6 +24,7 @@ export function AgentNavigator(): ReactElement {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Screen name="AgencyOffer" component={AgencyOfferScreen} />
+      <Stack.Screen name="Booking" component={BookingScreen} />
       {accountScreens}
     </Stack.Navigator>
   );
@@ -32,6 +35,7 @@ function AgentTabs(): ReactElement {
     <TabNavigator>
       <Tab.Screen name="Market" component={MarketScreen} />
       <Tab.Screen name="MyOffers" component={MyOffersScreen} />
+      <Tab.Screen name="Bookings" component={BookingsScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </TabNavigator>
   );

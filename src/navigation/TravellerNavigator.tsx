@@ -7,6 +7,10 @@ import { RequestsScreen } from '../screens/Requests/Requests';
 import { CompareScreen } from '../screens/Compare/Compare';
 import { OfferDetailScreen } from '../screens/OfferDetail/OfferDetail';
 import { RequestDetailScreen } from '../screens/RequestDetail/RequestDetail';
+import { BookingScreen } from '../screens/Booking/Booking';
+import { BookingsScreen } from '../screens/Bookings/Bookings';
+import { CorrectPassportScreen } from '../screens/CorrectPassport/CorrectPassport';
+import { SelectOfferScreen } from '../screens/SelectOffer/SelectOffer';
 import { accountScreens } from './accountScreens';
 import { renderNotificationLayout } from './notifications/NotificationLayout';
 import { Stack, stackOptions } from './Stack';
@@ -28,6 +32,9 @@ export function TravellerNavigator(): ReactElement {
       <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
       <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="SelectOffer" component={SelectOfferScreen} />
+      <Stack.Screen name="Booking" component={BookingScreen} />
+      <Stack.Screen name="CorrectPassport" component={CorrectPassportScreen} />
       {accountScreens}
     </Stack.Navigator>
   );
@@ -38,6 +45,7 @@ function TravellerTabs(): ReactElement {
     <TabNavigator>
       <Tab.Screen name="Requests" component={RequestsScreen} />
       <Tab.Screen name="Pools" component={PoolsScreen} />
+      <Tab.Screen name="Bookings" component={BookingsScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </TabNavigator>
   );

@@ -66,6 +66,7 @@ export type StackRoutes = {
   OfferDetail: { requestId: string; offerId: string };
   Compare: { requestId: string; offerIds: string[] };
   SelectOffer: { requestId: string; offerId: string };
+  CorrectPassport: { bookingId: string; travellerIndex: number };
   JoinPool: { poolId: string };
 
   // Agents

@@ -18,6 +18,8 @@ import {
   socketStatusChanged,
 } from './connection.slice';
 import { draftsSlice } from './drafts.slice';
+import { outboxSlice } from './outbox.slice';
+import { passportDraftsSlice } from './passportDrafts.slice';
 import { persistSlice, queryPersistence } from './persistence';
 import { preferencesSlice } from './preferences.slice';
 import { recentAirportsSlice } from './recentAirports.slice';
@@ -30,6 +32,8 @@ export interface RootState {
   appLink: ReturnType<typeof appLinkSlice.reducer>;
   connection: ReturnType<typeof connectionSlice.reducer>;
   drafts: ReturnType<typeof draftsSlice.reducer>;
+  outbox: ReturnType<typeof outboxSlice.reducer>;
+  passportDrafts: ReturnType<typeof passportDraftsSlice.reducer>;
   preferences: ReturnType<typeof preferencesSlice.reducer>;
   recentAirports: ReturnType<typeof recentAirportsSlice.reducer>;
   session: ReturnType<typeof sessionSlice.reducer>;
@@ -85,6 +89,8 @@ export async function loadStore(
       whitelist: ['clockOffsetMs'],
     }),
     drafts: persistSlice(draftsSlice, storage),
+    outbox: persistSlice(outboxSlice, storage, { whitelist: ['messages'] }),
+    passportDrafts: passportDraftsSlice.reducer,
     preferences: persistSlice(preferencesSlice, storage),
     recentAirports: persistSlice(recentAirportsSlice, storage),
     session: persistSlice(sessionSlice, storage),

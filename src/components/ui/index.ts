@@ -29,6 +29,7 @@ export { Notice } from './feedback/Notice';
 export { ProgressBar } from './feedback/ProgressBar';
 export { Skeleton } from './feedback/Skeleton';
 export { ToastProvider, useToast } from './feedback/ToastProvider';
+export { DiscardChangesGuard } from './form/DiscardChangesGuard';
 export { FieldError } from './form/FieldError';
 export { FormScrollView } from './form/FormScrollView';
 export { FormTextField } from './form/FormTextField';

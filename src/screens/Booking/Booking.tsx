@@ -16,7 +16,9 @@ import { useAttachmentUpload } from './tickets/useAttachmentUpload';
 import { Travellers } from './travellers/Travellers';
 import type { BookingSheet, WorkspaceActions } from './workspace';
 
-export function BookingScreen(props: StackScreenProps<'Booking'>): ReactElement {
+export function BookingScreen(
+  props: StackScreenProps<'Booking'>,
+): ReactElement {
   // A notification can replace `bookingId`, and no draft or upload may carry over.
   return <Workspace key={props.route.params.bookingId} {...props} />;
 }
