@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { AccountScreen } from '../screens/Account/Account';
 import { AgencyOfferScreen } from '../screens/AgencyOffer/AgencyOffer';
+import { AgencyProfileScreen } from '../screens/AgencyProfile/AgencyProfile';
+import { AgencyRegistrationScreen } from '../screens/AgencyRegistration/AgencyRegistration';
 import { MarketScreen } from '../screens/Market/Market';
 import { MyOffersScreen } from '../screens/MyOffers/MyOffers';
 import { OfferEditorScreen } from '../screens/OfferEditor/OfferEditor';
@@ -25,6 +27,12 @@ export function AgentNavigator(): ReactElement {
       />
       <Stack.Screen name="AgencyOffer" component={AgencyOfferScreen} />
       <Stack.Screen name="Booking" component={BookingScreen} />
+      <Stack.Screen name="AgencyProfile" component={AgencyProfileScreen} />
+      <Stack.Screen
+        name="AgencyResubmission"
+        component={AgencyRegistrationScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
       {accountScreens}
     </Stack.Navigator>
   );

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { AgencyRegistrationScreen } from '../screens/AgencyRegistration/AgencyRegistration';
+import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccount';
 import { ProfileSetupScreen } from '../screens/ProfileSetup/ProfileSetup';
 import { VerifyEmailScreen } from '../screens/VerifyEmail/VerifyEmail';
 import { useCurrentUser } from '../store/hooks';
@@ -13,9 +15,16 @@ export function SetupNavigator(): ReactElement {
       {setupStep === 'verify_email' && (
         <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
       )}
-      {setupStep !== 'verify_email' && (
+      {setupStep === 'profile' && (
         <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       )}
+      {setupStep === 'agency' && (
+        <Stack.Screen
+          name="AgencyRegistration"
+          component={AgencyRegistrationScreen}
+        />
+      )}
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

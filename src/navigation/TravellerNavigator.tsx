@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccountScreen } from '../screens/Account/Account';
+import { AgencyProfileScreen } from '../screens/AgencyProfile/AgencyProfile';
 import { JoinPoolScreen } from '../screens/JoinPool/JoinPool';
 import { NewRequestScreen } from '../screens/NewRequest/NewRequest';
 import { PoolsScreen } from '../screens/Pools/Pools';
@@ -35,6 +36,7 @@ export function TravellerNavigator(): ReactElement {
       <Stack.Screen name="SelectOffer" component={SelectOfferScreen} />
       <Stack.Screen name="Booking" component={BookingScreen} />
       <Stack.Screen name="CorrectPassport" component={CorrectPassportScreen} />
+      <Stack.Screen name="AgencyProfile" component={AgencyProfileScreen} />
       {accountScreens}
     </Stack.Navigator>
   );

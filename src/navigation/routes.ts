@@ -73,6 +73,9 @@ export type StackRoutes = {
   AgencyResubmission: undefined;
   OfferEditor: { marketItemId: string };
   AgencyOffer: { offerId: string };
+
+  // Reviewers
+  AgencyReview: { agencyId: string };
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> =

@@ -8,9 +8,10 @@ import { useGetCurrentUserQuery } from '../../store/api/account.api';
 import { useCurrentUser } from '../../store/hooks';
 import type { Agency } from '../../types/api.generated';
 import { usePullToRefresh } from '../data';
-import { Button, Card, EmptyState, InfoRow, Notice } from '../ui';
+import { Button, Card, EmptyState, InfoRow } from '../ui';
 import { DetailRow } from './DetailRow';
 import { LicenceDetails } from './LicenceDetails';
+import { ReasonNotice } from './ReasonNotice';
 
 interface ContentProps {
   agency: Agency;
@@ -68,7 +69,7 @@ function RejectedContent({ agency }: ContentProps): ReactElement {
         title={t('rejected.title')}
         message={t('rejected.message')}
       />
-      <ReasonNotice agency={agency} />
+      <ReasonNotice reason={agency.rejectReason} />
       <Button
         label={t('rejected.resubmit')}
         onPress={() => navigation.navigate('AgencyResubmission')}
@@ -88,7 +89,7 @@ function SuspendedContent({ agency }: ContentProps): ReactElement {
         title={t('suspended.title')}
         message={t('suspended.message')}
       />
-      <ReasonNotice agency={agency} />
+      <ReasonNotice reason={agency.rejectReason} />
       <Card>
         <InfoRow
           icon="tag-off-outline"
@@ -102,21 +103,6 @@ function SuspendedContent({ agency }: ContentProps): ReactElement {
         />
       </Card>
     </>
-  );
-}
-
-function ReasonNotice({ agency }: ContentProps): ReactElement | null {
-  const { t } = useTranslation('agency');
-
-  if (!agency.rejectReason) {
-    return null;
-  }
-  return (
-    <Notice
-      icon="message-alert-outline"
-      title={t('reviewerReason')}
-      message={isolateText(agency.rejectReason)}
-    />
   );
 }
 

@@ -1,4 +1,9 @@
+export { AgencyCard } from './AgencyCard';
+export { AgencyHeading } from './AgencyHeading';
+export { AgencySkeleton } from './AgencySkeleton';
 export { AgencyStatusBadge } from './AgencyStatusBadge';
 export { AgencyStatusView } from './AgencyStatusView';
 export { DetailRow } from './DetailRow';
 export { LicenceDetails } from './LicenceDetails';
+export { ReasonNotice } from './ReasonNotice';
+export { SummaryCardSkeleton } from './SummaryCardSkeleton';

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -35,11 +36,12 @@ export function AuthCard<Values extends FieldValues>({
   const styles = useStyles();
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const [cardTop, setCardTop] = useState(0);
 
   return (
     <Screen>
-      <StatusBar barStyle="light-content" />
+      {isFocused && <StatusBar barStyle="light-content" />}
       <View
         style={[styles.artwork, { height: insets.top + cardTop + CARD_RADIUS }]}
       >

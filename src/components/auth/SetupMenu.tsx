@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isolateLtr } from '../../libs/format';
@@ -8,6 +9,7 @@ import { ActionSheet, IconButton, useSheet } from '../ui';
 /** The account actions of a user who has not reached the Account tab yet. */
 export function SetupMenu({ variant }: { variant?: 'onImage' }): ReactElement {
   const { t } = useTranslation('account');
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { email } = useCurrentUser();
   const menu = useSheet();
@@ -30,6 +32,12 @@ export function SetupMenu({ variant }: { variant?: 'onImage' }): ReactElement {
             label: t('signOut.action'),
             description: isolateLtr(email),
             onPress: () => dispatch(signOut()),
+          },
+          {
+            icon: 'trash-can-outline',
+            label: t('deletion.title'),
+            isDestructive: true,
+            onPress: () => navigation.navigate('DeleteAccount'),
           },
         ]}
       />

@@ -7,12 +7,14 @@ import { SubmitButton } from './SubmitButton';
 interface FormSubmitButtonProps<Values extends FieldValues> {
   form: ApiForm<Values>;
   label: string;
+  isDisabled?: boolean;
 }
 
 /** Submits `form`, under the last failure that belongs to no field. */
 export function FormSubmitButton<Values extends FieldValues>({
   form,
   label,
+  isDisabled,
 }: FormSubmitButtonProps<Values>): ReactElement {
   const { errors, isSubmitting } = form.formState;
   const rootMessage = errors.root?.message;
@@ -22,6 +24,7 @@ export function FormSubmitButton<Values extends FieldValues>({
       {rootMessage ? <Notice tone="danger" message={rootMessage} /> : null}
       <SubmitButton
         label={label}
+        isDisabled={isDisabled}
         isLoading={isSubmitting}
         onPress={form.submitForm}
       />

@@ -10,11 +10,13 @@ const ZERO_WIDTH_NON_JOINER = '\u200C';
 interface AgencyAvatarProps {
   agencyId: string;
   name: string;
+  isLarge?: boolean;
 }
 
 export function AgencyAvatar({
   agencyId,
   name,
+  isLarge = false,
 }: AgencyAvatarProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[getTone(agencyId)];
@@ -22,11 +24,15 @@ export function AgencyAvatar({
   return (
     <View
       aria-hidden
-      style={[styles.avatar, { backgroundColor: colors[background] }]}
+      style={[
+        styles.avatar,
+        isLarge && styles.large,
+        { backgroundColor: colors[background] },
+      ]}
     >
       {name ? (
         <Text
-          variant="footnote"
+          variant={isLarge ? 'display' : 'footnote'}
           weight="bold"
           color={foreground}
           maxFontSizeMultiplier={1.3}
@@ -64,4 +70,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.field,
   },
+  large: { width: 68, height: 68, borderRadius: radius.sheet },
 });

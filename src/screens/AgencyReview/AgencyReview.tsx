@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import {
+  AgencyCard,
+  AgencyHeading,
+  AgencySkeleton,
+  DetailRow,
+  LicenceDetails,
+} from '../../components/agency';
+import {
+  QueryView,
+  RefetchErrorNotice,
+  usePullToRefresh,
+} from '../../components/data';
+import {
+  Card,
+  Header,
+  Notice,
+  Screen,
+  SectionTitle,
+} from '../../components/ui';
+import { useFormatters } from '../../libs/format';
+import { spacing } from '../../libs/theme';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useGetAgencyReviewQuery } from '../../store/api/review.api';
+import { DecisionFooter } from './DecisionFooter';
+import { DecisionHistory } from './DecisionHistory';
+import { LicenceFileView } from './LicenceFileView';
+
+export function AgencyReviewScreen({
+  navigation,
+  route,
+}: StackScreenProps<'AgencyReview'>): ReactElement {
+  const { t } = useTranslation(['reviewer', 'agency', 'auth']);
+  const { formatInstant } = useFormatters();
+  const query = useGetAgencyReviewQuery(route.params.agencyId);
+  const refreshControl = usePullToRefresh(query.refetch);
+
+  return (
+    <Screen>
+      <Header title={t('review.title')} onBack={navigation.goBack} />
+      <QueryView query={query} skeleton={<AgencySkeleton />}>
+        {review => (
+          <>
+            <ScrollView
+              refreshControl={refreshControl}
+              contentContainerStyle={styles.content}
+            >
+              <RefetchErrorNotice query={query} />
+              <AgencyHeading agency={review.agency} />
+              {review.duplicates.length > 0 && (
+                <Notice
+                  tone="accent"
+                  title={t('review.duplicateTitle')}
+                  message={t('review.duplicateMessage')}
+                />
+              )}
+              {review.duplicates.map(duplicate => (
+                <AgencyCard
+                  key={duplicate.id}
+                  agency={duplicate}
+                  onPress={() =>
+                    navigation.push('AgencyReview', { agencyId: duplicate.id })
+                  }
+                />
+              ))}
+              <SectionTitle title={t('agency:profile.licence')} />
+              <Card>
+                <LicenceDetails agency={review.agency} hasLegalName={false} />
+                <LicenceFileView
+                  key={review.licenceFile.id}
+                  file={review.licenceFile}
+                />
+              </Card>
+              <SectionTitle title={t('review.applicant')} />
+              <Card>
+                <DetailRow
+                  icon="account-outline"
+                  label={t('auth:profile.name')}
+                  value={review.agentName}
+                />
+                <DetailRow
+                  icon="email-outline"
+                  label={t('auth:email')}
+                  value={review.agentEmail}
+                />
+                <DetailRow
+                  icon="calendar-outline"
+                  label={t('agency:submittedAt')}
+                  value={formatInstant(review.agency.submittedAt)}
+                />
+              </Card>
+              <SectionTitle title={t('history.title')} />
+              <DecisionHistory decisions={review.decisions} />
+            </ScrollView>
+            <DecisionFooter review={review} onOpenSheet={query.refetch} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg },
+});
