@@ -70,7 +70,9 @@ export default defineConfig<TestOptions>({
     },
     {
       name: 'preview',
-      command: 'npx vite build --logLevel error && npx vite preview',
+      // The proxy would log an error for each socket of a closed page.
+      command:
+        'npx vite build --logLevel error && npx vite preview --logLevel silent',
       url: PREVIEW_URL,
       env: { PORT: API_PORT, PREVIEW_PORT },
       timeout: 300_000,

@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AgencyStatusBadge } from '../../components/agency';
 import { Badge, Text } from '../../components/ui';
 import { createStyles, radius, spacing } from '../../libs/theme';
 import type { User } from '../../types/api.generated';
 
 const AVATAR_SIZE = 64;
-
-const AGENCY_BADGES = {
-  pending: { tone: 'accent', icon: 'clock-outline' },
-  verified: { tone: 'info', icon: 'check-decagram' },
-  rejected: { tone: 'danger', icon: 'close-circle-outline' },
-  suspended: { tone: 'danger', icon: 'pause-circle-outline' },
-} as const;
 
 export function ProfileCard({ user }: { user: User }): ReactElement {
   const styles = useStyles();
@@ -39,10 +33,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
           </Text>
         </View>
         {user.agency ? (
-          <Badge
-            label={t(`agencyStatus.${user.agency.status}`)}
-            {...AGENCY_BADGES[user.agency.status]}
-          />
+          <AgencyStatusBadge status={user.agency.status} />
         ) : (
           <Badge label={t(`role.${user.role}`)} />
         )}
