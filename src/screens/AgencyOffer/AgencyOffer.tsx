@@ -26,11 +26,14 @@ export function AgencyOfferScreen({
         {agencyOffer => {
           const { offer, item } = agencyOffer;
           const canRevise = offer.allowedActions.includes('revise');
+          const canSubmitAgain =
+            offer.status === 'withdrawn' &&
+            item.allowedActions.includes('submit');
           return (
             <>
               <MarketItemBanner item={item} />
               <AgencyOfferDetails agencyOffer={agencyOffer} />
-              {(canRevise || item.allowedActions.includes('submit')) && (
+              {(canRevise || canSubmitAgain) && (
                 <Footer>
                   <Button
                     label={t(canRevise ? 'revise' : 'offerAgain')}

@@ -7,7 +7,7 @@ import {
   buildMarketItemDetail,
   buildPoolItem,
 } from '../../../dev/testing/fixtures/marketItems';
-import { buildAgent } from '../../../dev/testing/fixtures/users';
+import { buildAgency, buildAgent } from '../../../dev/testing/fixtures/users';
 import { pressButton } from '../../../dev/testing/offerEditor';
 
 const cairoItem = buildMarketItem({ id: 'request-2', origin: 'CAI' });
@@ -21,6 +21,17 @@ async function launchMarket(item = buildMarketItem()) {
 }
 
 describe('Market', () => {
+  it('does not request the list for a pending agency', async () => {
+    const app = await createTestApp({
+      user: buildAgent({ agency: buildAgency({ status: 'pending' }) }),
+    });
+
+    await app.launch();
+
+    await screen.findByRole('heading', { name: 'Pending verification' });
+    expect(app.api.getCalls('GET /market')).toEqual([]);
+  });
+
   it("opens a request's editor", async () => {
     const app = await launchMarket();
     app.api.setResponse('GET /market/{id}', buildMarketItemDetail());

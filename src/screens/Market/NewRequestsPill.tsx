@@ -60,6 +60,6 @@ export function NewRequestsPill({
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
+  container: { position: 'absolute', bottom: spacing.lg, alignSelf: 'center' },
   pill: { boxShadow: shadows.floating },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TimeLeft } from '../../components/data';
 import {
   BookingButtons,
   getOfferOutcome,
@@ -13,6 +12,7 @@ import { Badge, Card, Divider, Text, Touchable } from '../../components/ui';
 import { useFormatters } from '../../libs/format';
 import { spacing } from '../../libs/theme';
 import type { AgencyOffer } from '../../types/api.generated';
+import { OfferProgress } from './OfferProgress';
 
 export const AgencyOfferCard = memo(function OwnOfferCard({
   agencyOffer,
@@ -24,8 +24,6 @@ export const AgencyOfferCard = memo(function OwnOfferCard({
   const navigation = useNavigation();
   const { offer, item, bookingIds } = agencyOffer;
   const outcome = getOfferOutcome(agencyOffer);
-  const isUndecided = outcome === 'live' || outcome === 'revised';
-  const isWindowOpen = offer.allowedActions.includes('withdraw');
 
   return (
     <Card>
@@ -60,26 +58,7 @@ export const AgencyOfferCard = memo(function OwnOfferCard({
               {joinList(offer.segments.map(formatFlightNumber))}
             </Text>
           </View>
-          <View style={styles.progress}>
-            {item.pool && bookingIds.length > 0 && (
-              <Text variant="footnote" weight="semibold" color="success">
-                {t('membersSelected', { count: bookingIds.length })}
-              </Text>
-            )}
-            {isUndecided && (
-              <Text variant="footnote" weight="semibold">
-                {item.offerCount > 1
-                  ? t('otherOffers', { count: item.offerCount - 1 })
-                  : t('onlyOffer')}
-              </Text>
-            )}
-            {isWindowOpen && <TimeLeft endsAt={item.windowEndsAt} />}
-            {isUndecided && !isWindowOpen && (
-              <Text variant="footnote" color="textMuted">
-                {t('awaitingChoice')}
-              </Text>
-            )}
-          </View>
+          <OfferProgress agencyOffer={agencyOffer} />
         </View>
       </Touchable>
       <BookingButtons bookingIds={bookingIds} />
@@ -96,5 +75,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   price: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
-  progress: { alignItems: 'flex-end', gap: spacing.xxs },
 });

@@ -28,12 +28,18 @@ export function TravellerBrief({
         }
         description={joinFacts([
           formatRoute(item.origin, item.destination),
-          item.trip && formatHotelNeeds(item.trip),
           item.offerCount > 0
             ? t('trip:offers', { count: item.offerCount })
             : t('noOffersYet'),
         ])}
       />
+      {item.trip?.tripType === 'flights_hotel' && (
+        <InfoRow
+          icon="bed-outline"
+          title={t('hotelNeeded')}
+          description={formatHotelNeeds(item.trip)}
+        />
+      )}
       {note ? (
         <Notice icon="message-text-outline" message={isolateText(note)} />
       ) : null}

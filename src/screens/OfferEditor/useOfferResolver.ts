@@ -53,6 +53,7 @@ export function useOfferResolver(
       checkedBagKg: z
         .string()
         .trim()
+        .min(1, t('baggage.missing'))
         .overwrite(normalizeDigits)
         .regex(/^\d{1,3}$/, t('baggage.invalid'))
         .transform(Number),

@@ -1,7 +1,6 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { OfferWarnings } from '../../../components/offers';
 import {
   Card,
   Chip,
@@ -18,6 +17,7 @@ import type {
 } from '../../../types/api.generated';
 import type { OfferValues } from '../offerValues';
 import { useOfferPreview } from '../useOfferPreview';
+import { FlightWarnings } from './FlightWarnings';
 import { LegEditor } from './LegEditor';
 import { PasteItineraryForm } from './PasteItineraryForm';
 import { SegmentForm } from './SegmentForm';
@@ -104,7 +104,7 @@ export function FlightsSection({
             />
           </Fragment>
         ))}
-        <OfferWarnings warnings={preview.currentData?.warnings ?? []} />
+        <FlightWarnings warnings={preview.currentData?.warnings ?? []} />
       </Card>
       <FieldError
         message={fieldState.error?.message ?? fieldState.error?.root?.message}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LegRow } from '../../../components/offers';
 import {
   Button,
@@ -10,7 +10,7 @@ import {
   Touchable,
 } from '../../../components/ui';
 import { useFormatters } from '../../../libs/format';
-import { sizes, spacing } from '../../../libs/theme';
+import { createStyles, radius, sizes, spacing } from '../../../libs/theme';
 import type { OfferPreview, SegmentInput } from '../../../types/api.generated';
 import type { RequestedLeg } from './segments';
 import { SegmentSummary } from './SegmentSummary';
@@ -33,6 +33,7 @@ export function LegEditor({
   onEdit,
   onAdd,
 }: LegEditorProps): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation(['offerEditor', 'trip']);
   const { formatFlightNumber, formatWeekdayDate, joinFacts } = useFormatters();
   const { direction } = requestedLeg;
@@ -73,7 +74,7 @@ export function LegEditor({
                 flight: formatFlightNumber(segment),
               })}
               onPress={() => onEdit(index, segment)}
-              style={styles.control}
+              style={[styles.control, !isDirect && styles.outlined]}
             >
               {isDirect && heading}
               {isDirect ? (
@@ -101,7 +102,7 @@ export function LegEditor({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   leg: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
@@ -111,4 +112,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-});
+  outlined: {
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.field,
+  },
+}));

@@ -57,6 +57,7 @@ export function SegmentForm({
     const options = { shouldValidate: formState.isSubmitted };
     return {
       label: t(`segment.${name}`),
+      placeholder: t('segment.choose'),
       value: values[name],
       error: formState.errors[name]?.message,
       style: styles.field,
