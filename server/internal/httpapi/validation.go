@@ -55,16 +55,15 @@ func newValidationInput(c *gin.Context) *openapi3filter.RequestValidationInput {
 	for _, param := range c.Params {
 		pathParams[param.Key] = param.Value
 	}
-	return &openapi3filter.RequestValidationInput{
-		Request:    c.Request,
-		PathParams: pathParams,
-		Options: &openapi3filter.Options{
-			MultiError:              c.Request.ContentLength >= 0 && c.Request.ContentLength <= maxBodyBytesForAllErrors,
-			KeepValidatedValue:      true,
-			SkipSettingDefaults:     true,
-			SchemaValidationOptions: []openapi3.SchemaValidationOption{formatValidators},
-		},
+	options := &openapi3filter.Options{
+		MultiError:              c.Request.ContentLength >= 0 && c.Request.ContentLength <= maxBodyBytesForAllErrors,
+		KeepValidatedValue:      true,
+		SkipSettingDefaults:     true,
+		SchemaValidationOptions: []openapi3.SchemaValidationOption{formatValidators},
 	}
+	// The default text of each error repeats its whole schema and value.
+	options.WithCustomSchemaErrorFunc(func(schemaError *openapi3.SchemaError) string { return schemaError.SchemaField })
+	return &openapi3filter.RequestValidationInput{Request: c.Request, PathParams: pathParams, Options: options}
 }
 
 func validateParameters(c *gin.Context, operation *openapi3.Operation, input *openapi3filter.RequestValidationInput) error {
@@ -81,7 +80,7 @@ func validateParameters(c *gin.Context, operation *openapi3.Operation, input *op
 	return fieldErrors.Err()
 }
 
-// validateJSONBody never returns the validator's own error, whose text holds the submitted values.
+// validateJSONBody never returns the validator's own error, whose text can hold submitted values.
 func validateJSONBody(c *gin.Context, operation *openapi3.Operation, input *openapi3filter.RequestValidationInput) error {
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyBytes)
 	err := openapi3filter.ValidateRequestBody(c.Request.Context(), input, operation.RequestBody.Value)

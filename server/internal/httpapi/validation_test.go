@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"net/http"
 	"net/http/httptest"
+	"runtime"
 	"strings"
 	"testing"
 
@@ -75,6 +76,18 @@ func TestValidateRequest_ReportsOnlyFirstErrorOfLargeBody(t *testing.T) {
 
 	expected := []api.FieldError{{Field: "segments", Code: api.FieldErrorCodeTooMany, Limit: new(12)}}
 	assert.Equal(t, &expected, response.RequireProblem(http.StatusBadRequest, api.ProblemCodeInvalidInput).Errors)
+}
+
+// This test is not parallel, because it reads the allocations of the whole process.
+func TestValidateRequest_BoundsMemoryForThousandsOfErrors(t *testing.T) {
+	agent := testserver.New(t).CreateVerifiedAgency()
+	var before, after runtime.MemStats
+
+	runtime.ReadMemStats(&before)
+	agent.Post("/offers", gin.H{"segments": make([]struct{}, 5400)}).RequireStatus(http.StatusBadRequest)
+	runtime.ReadMemStats(&after)
+
+	assert.Less(t, after.TotalAlloc-before.TotalAlloc, uint64(64<<20))
 }
 
 func TestValidateRequest_RejectsBodyOver256KB(t *testing.T) {
