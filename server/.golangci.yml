@@ -27,7 +27,8 @@ linters:
       - common-false-positives
       - std-error-handling
     rules:
-      - path: (_test\.go|internal/testserver/)
+      # The release binary holds none of this code.
+      - path: (_test\.go$|^bench/|^dev/|^internal/testserver/)
         linters: [gosec]
 
 formatters:

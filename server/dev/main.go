@@ -114,7 +114,8 @@ func (s *devServer) seedAndServe(ctx context.Context, listener net.Listener) err
 	if err := database.Migrate(ctx, s.DB); err != nil {
 		return err
 	}
-	if err := s.seedEmptyDatabase(ctx); err != nil {
+	// An interrupted run would leave a database that is neither empty nor seeded.
+	if err := s.seedEmptyDatabase(context.WithoutCancel(ctx)); err != nil {
 		return fmt.Errorf("load seed data: %w", err)
 	}
 	if *isSimulating {

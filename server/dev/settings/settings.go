@@ -11,7 +11,7 @@ import (
 	"safarsouq/server/dev/oidcissuer"
 )
 
-const publicSecret = "safarsouq-public-dev-secret-0001" //nolint:gosec // It protects only local data.
+const publicSecret = "safarsouq-public-dev-secret-0001"
 
 // NewEnvironment returns a complete environment for config.Parse.
 func NewEnvironment(databaseURL, publicURL, uploadDirectory string, smtpPort int) map[string]string {

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"strings"
 	"time"
 
 	"safarsouq/server/api"
@@ -23,11 +24,11 @@ type Error struct {
 }
 
 func (e *Error) Error() string {
-	message := fmt.Sprintf("%s: %s", e.Code, e.Detail)
+	parts := []string{fmt.Sprintf("%s: %s", e.Code, e.Detail)}
 	for _, fieldError := range e.Fields {
-		message += fmt.Sprintf("; %s: %s", fieldError.Field, fieldError.Code)
+		parts = append(parts, fmt.Sprintf("%s: %s", fieldError.Field, fieldError.Code))
 	}
-	return message
+	return strings.Join(parts, "; ")
 }
 
 // WithLimit returns a copy of e that names the limit which the call exceeded.

@@ -2,6 +2,7 @@ package auth
 
 import (
 	"context"
+	"errors"
 	"slices"
 
 	"safarsouq/server/api"
@@ -32,7 +33,8 @@ func (s *Service) verifyIDToken(ctx context.Context, rawIDToken, nonce string) (
 	}
 	idToken, err := s.idTokenVerifier.Verify(ctx, rawIDToken)
 	if err != nil {
-		return googleAccount{}, newInvalidIDTokenError("signature, issuer or expiry could not be verified")
+		// The cause reaches only the log. It may be that Google's keys could not be fetched.
+		return googleAccount{}, errors.Join(newInvalidIDTokenError("signature, issuer or expiry could not be verified"), err)
 	}
 	isOwnClientID := func(clientID string) bool { return slices.Contains(s.settings.GoogleClientIDs, clientID) }
 	if !slices.ContainsFunc(idToken.Audience, isOwnClientID) {

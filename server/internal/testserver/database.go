@@ -20,6 +20,8 @@ import (
 // CreateDatabase returns a migrated, empty database on DATABASE_URL's server, and drops it after the test.
 func CreateDatabase(t testing.TB) postgres.Database {
 	t.Helper()
+	_, err := acquireProcessLock()
+	require.NoError(t, err)
 	template, err := getTemplate()
 	require.NoError(t, err)
 

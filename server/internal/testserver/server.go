@@ -22,9 +22,6 @@ import (
 	"safarsouq/server/internal/config"
 )
 
-// maxDatabaseConnections lets parallel tests fit PostgreSQL's default of 100 connections.
-const maxDatabaseConnections = 4
-
 // StartTime is the fake clock's initial time.
 var StartTime = time.Date(2027, time.January, 9, 10, 0, 0, 0, time.UTC)
 
