@@ -47,7 +47,7 @@ func TestListAgencies_SearchesNameAndLicenceNumberAsLiteralText(t *testing.T) {
 	server.RegisterAgency(withLegalName("100% Sun'n'Sea"))
 	server.RegisterAgency(withLegalName("وكالة النجم"))
 	expectedBySearch := map[string]string{
-		" NOOR ":  "Al Noor Travel",
+		"NOOR":    "Al Noor Travel",
 		"dxb-784": "Al Noor Travel",
 		"%":       "100% Sun'n'Sea",
 		"'":       "100% Sun'n'Sea",

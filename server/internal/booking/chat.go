@@ -75,7 +75,7 @@ func (s *Service) MarkMessagesRead(ctx context.Context, actor model.Actor, booki
 		if err := updateBookings(tx, map[string]any{column: sequence}, bookingID); err != nil {
 			return err
 		}
-		booking, err := findBooking(tx, actor, bookingID)
+		booking, err := takeBooking(selectBookingsWithUnreadCount(tx, actor.UserID), actor, bookingID)
 		if err != nil || booking.UnreadMessageCount > 0 {
 			return err
 		}

@@ -16,7 +16,7 @@ import (
 // ListByStatus returns all of the party's bookings that have status.
 func ListByStatus(tx *gorm.DB, party model.Actor, status api.BookingStatus) ([]api.BookingSummary, error) {
 	var bookings []model.Booking
-	err := filterByParty(selectBookings(tx, party.UserID), party).
+	err := filterByParty(selectBookingsWithUnreadCount(tx, party.UserID), party).
 		Order("bookings.created_at DESC").Find(&bookings, "bookings.status = ?", status).Error
 	if err != nil {
 		return nil, fmt.Errorf("find %s bookings of user %s: %w", status, party.UserID, err)

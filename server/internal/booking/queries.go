@@ -17,22 +17,27 @@ const bookingColumnsSQL = `bookings.*,
 	users.name AS traveller_name,
 	agencies.legal_name AS agency_name,
 	agencies.status AS agency_status,
-	agencies.verified_at AS agency_verified_at,
-	(
-		SELECT count(*) FROM messages
-		WHERE booking_id = bookings.id AND sender_id <> @readerID AND sequence >
-			CASE WHEN traveller_id = @readerID THEN traveller_read_sequence ELSE agent_read_sequence END
-	) AS unread_message_count`
+	agencies.verified_at AS agency_verified_at`
+
+const unreadMessageCountSQL = `(
+	SELECT count(*) FROM messages
+	WHERE booking_id = bookings.id AND sender_id <> @readerID AND sequence >
+		CASE WHEN traveller_id = @readerID THEN traveller_read_sequence ELSE agent_read_sequence END
+) AS unread_message_count`
 
 // bookingRowLock leaves the joined user and agency unlocked, since they precede it in the lock order.
 var bookingRowLock = clause.Locking{Strength: database.ForNoKeyUpdate.Strength, Table: clause.Table{Name: "bookings"}}
 
-// selectBookings fills the joined fields of model.Booking, counting the messages that readerID has not read.
-func selectBookings(tx *gorm.DB, readerID uuid.UUID) *gorm.DB {
-	columns := clause.NamedExpr{SQL: bookingColumnsSQL, Vars: []any{sql.Named("readerID", readerID)}}
-	return tx.Model(&model.Booking{}).Select("?", columns).
+// selectBookings fills the joined fields of model.Booking, except UnreadMessageCount.
+func selectBookings(tx *gorm.DB) *gorm.DB {
+	return tx.Model(&model.Booking{}).Select(bookingColumnsSQL).
 		Joins("JOIN users ON users.id = bookings.traveller_id").
 		Joins("JOIN agencies ON agencies.id = bookings.agency_id")
+}
+
+// selectBookingsWithUnreadCount is separate because the count's cost grows with the chat.
+func selectBookingsWithUnreadCount(tx *gorm.DB, readerID uuid.UUID) *gorm.DB {
+	return selectBookings(tx).Select(bookingColumnsSQL+", "+unreadMessageCountSQL, sql.Named("readerID", readerID))
 }
 
 // partyColumns names the columns of bookings that exist once for each party.
@@ -51,13 +56,16 @@ func filterByParty(query *gorm.DB, actor model.Actor) *gorm.DB {
 
 // findBooking returns the booking if actor is one of its parties.
 func findBooking(tx *gorm.DB, actor model.Actor, bookingID uuid.UUID) (model.Booking, error) {
-	query := selectBookings(tx, actor.UserID).Where("bookings.id = ?", bookingID)
-	booking, err := database.TakeRow[model.Booking](query, "booking", bookingID)
+	return takeBooking(selectBookings(tx), actor, bookingID)
+}
+
+func takeBooking(query *gorm.DB, actor model.Actor, bookingID uuid.UUID) (model.Booking, error) {
+	booking, err := database.TakeRow[model.Booking](query.Where("bookings.id = ?", bookingID), "booking", bookingID)
 	if err != nil {
 		return model.Booking{}, err
 	}
 	// Access ends on time, whether or not RemoveExpiredPassports has run.
-	if booking.PassportsRemovedAt == nil && !tx.NowFunc().Before(booking.PassportsRemoveAt) {
+	if booking.PassportsRemovedAt == nil && !query.NowFunc().Before(booking.PassportsRemoveAt) {
 		booking.PassportsRemovedAt = &booking.PassportsRemoveAt
 	}
 	return booking, booking.RequireParty(actor.UserID)

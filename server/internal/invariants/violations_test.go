@@ -1,7 +1,5 @@
 package invariants_test
 
-import ()
-
 // violationQueries select, for each invariant, the ids of the rows that violate it.
 var violationQueries = map[string]string{
 	"a selected request has exactly one booking, of its selected offer, and any other request has none": `

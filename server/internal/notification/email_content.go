@@ -19,26 +19,38 @@ const maxEmailItems = 10
 // buildEmail describes notifications, which share one topic and are sorted oldest first.
 func (s *Service) buildEmail(notifications []model.Notification, locale api.Locale) mail.Message {
 	texts := emailTextsByLocale[locale]
-	var items []string
-	for _, notification := range slices.Backward(notifications) {
-		if item := fillPlaceholders(texts.items[notification.Type], notification, locale); !slices.Contains(items, item) {
-			items = append(items, item)
-		}
-	}
-	if len(items) > maxEmailItems {
-		items = append(items[:maxEmailItems], texts.moreItems)
-	}
-
 	target := getLinkTarget(notifications)
 	heading := fillPlaceholders(texts.topics[target].heading, notifications[0], locale)
 	link := fmt.Sprintf("%s/open/%s/%s", s.publicURL, target, notifications[0].TopicID)
 	return mail.Message{
 		Subject:  heading,
 		Heading:  heading,
-		Items:    items,
+		Items:    listItems(notifications, locale),
 		Button:   &mail.Button{Label: texts.topics[target].buttonLabel, URL: link},
 		Footnote: texts.footnote,
 	}
+}
+
+// listItems describes notifications newest first, without repeats or an offer's superseded prices.
+func listItems(notifications []model.Notification, locale api.Locale) []string {
+	texts := emailTextsByLocale[locale]
+	var items []string
+	isOfferListed := map[api.UUID]bool{}
+	for _, notification := range slices.Backward(notifications) {
+		if offerID := notification.OfferID; offerID != nil {
+			if isOfferListed[*offerID] {
+				continue
+			}
+			isOfferListed[*offerID] = true
+		}
+		if item := fillPlaceholders(texts.items[notification.Type], notification, locale); !slices.Contains(items, item) {
+			items = append(items, item)
+		}
+	}
+	if len(items) > maxEmailItems {
+		return append(items[:maxEmailItems], texts.moreItems)
+	}
+	return items
 }
 
 func getLinkTarget(notifications []model.Notification) api.LinkTarget {

@@ -52,6 +52,18 @@ func TestEmail_OmitsPaymentInstructionsAndMessageText(t *testing.T) {
 	assert.NotContains(t, email.Text+email.HTML, "GB-55501234")
 }
 
+func TestEmail_ShowsOnlyLatestPriceOfOffer(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	fixture := server.CreateOfferFixture()
+	fixture.Agent.ReviseOffer(fixture.Offer, testserver.WithTotalPrice("GBP", "1100"))
+
+	email := readEmailsAfter(server, fixture.Traveller, emailDelay)[0]
+
+	assert.Contains(t, email.Text, "£1,100.00")
+	assert.NotContains(t, email.Text, "£1,200.00")
+}
+
 func TestEmail_ListsAtMostTenNotifications(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)

@@ -33,7 +33,8 @@ RETURNING notifications.id`
 func (s *Service) QueueEmails(ctx context.Context) error {
 	// Claiming users, not notifications, keeps two schedulers from splitting a topic into two emails.
 	return database.ProcessBatches(ctx, s.db, s.publisher, func(tx *gorm.DB) *gorm.DB {
-		return tx.Where("id IN (?)", selectDueTopics(tx).Select("user_id"))
+		// With IN, the planner prefers a merge join that scans users.
+		return tx.Where("id = ANY(ARRAY(?))", selectDueTopics(tx).Select("user_id"))
 	}, func(tx *gorm.DB, users []model.User) ([]model.Event, error) {
 		return nil, s.queueUserEmails(tx, users)
 	})

@@ -52,6 +52,7 @@ func (k *Keyring) Encrypt(record *model.PassportRecord, passport api.PassportInp
 		return fmt.Errorf("encode passport record %s: %w", record.ID, err)
 	}
 	record.KeyID = k.currentKeyID
+	//nolint:gosec // The nonce must be nil: NewGCMWithRandomNonce generates one and prepends it to the ciphertext.
 	record.Ciphertext = k.ciphersByKeyID[k.currentKeyID].Seal(nil, nil, plaintext, getAssociatedData(*record))
 	return nil
 }

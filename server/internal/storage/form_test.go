@@ -19,15 +19,15 @@ const (
 	formEnd         = "\r\n--b--\r\n"
 )
 
-func postForm(client *testserver.Client, path, form string) *testserver.Response {
-	return client.SendBody(http.MethodPost, path, formContentType, strings.NewReader(form))
+func postLicenceForm(agent *testserver.Client, form string) *testserver.Response {
+	return agent.SendBody(http.MethodPost, "/licence-files", formContentType, strings.NewReader(form))
 }
 
 func TestUpload_ReadsFileNameFieldAfterFilePart(t *testing.T) {
 	t.Parallel()
 	_, agent := startWithAgent(t)
 
-	response := postForm(agent, "/licence-files", filePartStart+"\r\n"+fileNamePart+formEnd)
+	response := postLicenceForm(agent, filePartStart+"\r\n"+fileNamePart+formEnd)
 
 	assert.Equal(t, "field.pdf", testserver.Decode[api.LicenceFile](response).FileName)
 }
@@ -36,7 +36,7 @@ func TestUpload_UsesNameOfFilePartWithoutFileNameField(t *testing.T) {
 	t.Parallel()
 	_, agent := startWithAgent(t)
 
-	response := postForm(agent, "/licence-files", filePartStart+formEnd)
+	response := postLicenceForm(agent, filePartStart+formEnd)
 
 	assert.Equal(t, "part.pdf", testserver.Decode[api.LicenceFile](response).FileName)
 }
@@ -45,19 +45,19 @@ func TestUpload_RequiresFilePart(t *testing.T) {
 	t.Parallel()
 	_, agent := startWithAgent(t)
 
-	postForm(agent, "/licence-files", fileNamePart+formEnd).RequireFieldError("file", api.FieldErrorCodeRequired)
+	postLicenceForm(agent, fileNamePart+formEnd).RequireFieldError("file", api.FieldErrorCodeRequired)
 }
 
 func TestUpload_RefusesSecondFilePart(t *testing.T) {
 	t.Parallel()
 	_, agent := startWithAgent(t)
 
-	postForm(agent, "/licence-files", filePartStart+"\r\n"+filePartStart+formEnd).RequireFieldError("file", api.FieldErrorCodeTooMany)
+	postLicenceForm(agent, filePartStart+"\r\n"+filePartStart+formEnd).RequireFieldError("file", api.FieldErrorCodeTooMany)
 }
 
 func TestUpload_RefusesTruncatedForm(t *testing.T) {
 	t.Parallel()
 	_, agent := startWithAgent(t)
 
-	postForm(agent, "/licence-files", filePartStart+strings.Repeat("x", 10_000)).RequireFieldError("file", api.FieldErrorCodeInvalid)
+	postLicenceForm(agent, filePartStart+strings.Repeat("x", 10_000)).RequireFieldError("file", api.FieldErrorCodeInvalid)
 }
