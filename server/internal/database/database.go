@@ -26,7 +26,7 @@ func Open(ctx context.Context, databaseURL string, maxConnections int, clock clo
 	if err != nil {
 		return nil, err
 	}
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(maxConnections)
 	// With fewer idle than open connections, every burst of requests reconnects.
 	pool.SetMaxIdleConns(maxConnections)
@@ -72,11 +72,17 @@ func Close(db *gorm.DB) error {
 	return pool.Close()
 }
 
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+func registerCodecs(_ context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	// uuid.UUID passes itself to the driver as text. Converting that to binary took 5 to 8% of a write's CPU time.
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "uuid",
+		OID:   pgtype.UUIDOID,
+		Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}},
 	})
 	return nil
 }

@@ -3,11 +3,13 @@ package database
 import (
 	"encoding/base64"
 	"fmt"
+	"strconv"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"safarsouq/server/api"
 	"safarsouq/server/internal/apperror"
@@ -54,7 +56,7 @@ func (k Keyset[Row]) FindPage(query *gorm.DB, limit *int, encodedCursor *string)
 	// The extra row shows whether another page exists.
 	var rows []Row
 	order := fmt.Sprintf("%s %s, %s %s", k.TimeColumn, direction, k.IDColumn, direction)
-	if err := query.Order(order).Limit(pageSize + 1).Find(&rows).Error; err != nil {
+	if err := query.Order(order).Clauses(literalLimit(pageSize + 1)).Find(&rows).Error; err != nil {
 		return Page[Row]{}, fmt.Errorf("find page ordered by %s: %w", order, err)
 	}
 	if len(rows) <= pageSize {
@@ -71,6 +73,16 @@ func GetPageSize(limit *int) int {
 	}
 	return *limit
 }
+
+// literalLimit is a LIMIT without a parameter. With GORM's own, PostgreSQL cannot estimate a generic
+// plan, and so plans the query again for every call.
+type literalLimit int
+
+func (literalLimit) Name() string { return "LIMIT" }
+
+func (l literalLimit) Build(builder clause.Builder) { _, _ = builder.WriteString(strconv.Itoa(int(l))) }
+
+func (l literalLimit) MergeClause(merged *clause.Clause) { merged.Expression = l }
 
 func encodeCursor(cursor Cursor) string {
 	text := cursor.Time.Format(time.RFC3339Nano) + " " + cursor.ID.String()

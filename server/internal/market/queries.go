@@ -14,8 +14,9 @@ const (
 	isLiveOfferSQL = "offers.status IN ('active', 'revised')"
 	isUndecidedSQL = "trip_requests.status IN ('open', 'closed')"
 	isMemberSQL    = "trip_requests.status <> 'cancelled'"
-	// isOpenAtSQL takes the current time.
-	isOpenAtSQL = "status = 'open' AND window_ends_at > ?"
+	// isOpenAtSQL takes the current time. The subquery hides it from the planner, which would treat
+	// the two conditions as independent, expect 1% of the open rows, and never cache the plan.
+	isOpenAtSQL = "status = 'open' AND window_ends_at > (SELECT ?::timestamptz)"
 )
 
 // takeByID returns the row of query with id, or a 404 that names resourceName.

@@ -20,6 +20,8 @@ const (
 	notifyTimeout   = 5 * time.Second
 	// maxCallsPerNotification keeps a payload under PostgreSQL's limit of 8,000 bytes.
 	maxCallsPerNotification = 40
+	// batchDelay lets concurrent writes share one notification, which is a transaction of its own.
+	batchDelay = 10 * time.Millisecond
 )
 
 // relayedCall is one published event or one DisconnectUser call.
@@ -104,6 +106,9 @@ func (r *Relay) sendNotifications(ctx context.Context) {
 	for ctx.Err() == nil || len(r.queue) > 0 {
 		select {
 		case call := <-r.queue:
+			if len(r.queue) < maxCallsPerNotification {
+				time.Sleep(batchDelay)
+			}
 			payload := string(encodeJSON(r.collectBatch(call)))
 			if !r.retryUntilDone(ctx, func() error { return r.sendPayload(ctx, payload) }) {
 				return
