@@ -30,8 +30,9 @@ func (s *Service) ReviseOffer(ctx context.Context, actor model.Actor, offerID uu
 			return nil, err
 		}
 		offer.Revise(terms)
-		// Without Select, GORM skips false, 0 and empty values.
-		if err := tx.Select("*").Updates(offer).Error; err != nil {
+		offer.UpdatedAt = now
+		// Without Select, GORM skips false, 0 and empty values. UpdateColumns keeps the UpdatedAt that was checked.
+		if err := tx.Select("*").UpdateColumns(offer).Error; err != nil {
 			return nil, fmt.Errorf("update offer %s: %w", offerID, err)
 		}
 		events := newOfferEvents(api.RealtimeEventTypeOfferUpdated, *offer, target, actor)

@@ -56,6 +56,8 @@ func (s *Service) SubmitOffer(
 
 		offer := model.NewOffer(agency, target.OfferTarget, terms)
 		offer.IdempotencyKey = idempotencyKey
+		// GORM would read the clock again, possibly after the window has ended.
+		offer.CreatedAt, offer.UpdatedAt = now, now
 		if err := insertOffer(tx, &offer); err != nil {
 			return nil, err
 		}
