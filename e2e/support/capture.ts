@@ -7,12 +7,11 @@ const LAYOUT_DELAY_MS = 300;
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
-// The last variant is the default one, in which the test continues.
 const VARIANTS = [
+  { viewport: REGULAR_VIEWPORT, colorScheme: 'light' },
   { viewport: REGULAR_VIEWPORT, colorScheme: 'dark' },
   { viewport: SMALL_VIEWPORT, colorScheme: 'dark' },
   { viewport: SMALL_VIEWPORT, colorScheme: 'light' },
-  { viewport: REGULAR_VIEWPORT, colorScheme: 'light' },
 ] as const;
 
 /** Writes `build/screenshots/<name>.<language>.<color scheme>.<width>.png` for each variant. */
@@ -25,4 +24,6 @@ export async function capture(page: Page, name: string): Promise<void> {
     const fileName = `${name}.${language}.${colorScheme}.${viewport.width}.png`;
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
   }
+  await page.setViewportSize(REGULAR_VIEWPORT);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
 }

@@ -36,6 +36,10 @@ function NotificationLayout({
   const [markRead] = useMarkNotificationsReadMutation();
   const [banner, setBanner] = useState<Notification | null>(null);
 
+  if (banner && isShownByRoute(banner, focusedRoute)) {
+    setBanner(null); // The user reached its screen without pressing it.
+  }
+
   function openRoute(route: TargetRoute): void {
     navigation.dispatch(createOpenAction(route));
   }

@@ -14,6 +14,7 @@ describe('isShownByRoute', () => {
       'Booking',
       { bookingId: '2' },
     ],
+    [true, 'a message in the list', MESSAGE, 'Notifications', undefined],
     [false, 'a message in the tabs', MESSAGE, 'Tabs', undefined],
     [true, 'a decision in Market', DECISION, 'Tabs', undefined],
     [false, 'a decision in Account', DECISION, 'Tabs', { screen: 'Account' }],

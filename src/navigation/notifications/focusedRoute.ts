@@ -26,6 +26,9 @@ export function isShownByRoute(
   { requestId, offerId, bookingId }: Notification,
   route: Route<string>,
 ): boolean {
+  if (route.name === 'Notifications') {
+    return true;
+  }
   const resourceIds = [requestId, offerId, bookingId].filter(Boolean);
   if (resourceIds.length > 0) {
     return resourceIds.includes(getShownResourceId(route));

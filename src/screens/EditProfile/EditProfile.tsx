@@ -1,13 +1,9 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileFields, useProfileForm } from '../../components/account';
 import { FormSubmitButton } from '../../components/data';
 import {
-  ConfirmSheet,
+  DiscardChangesGuard,
   FormScrollView,
   Header,
   Screen,
@@ -25,13 +21,6 @@ export function EditProfileScreen({
     navigation.goBack();
   });
   const { isDirty, isSubmitting, submitCount } = form.formState;
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) =>
-    setBlockedAction(data.action),
-  );
 
   return (
     <Screen>
@@ -42,16 +31,7 @@ export function EditProfileScreen({
       >
         <ProfileFields form={form} />
       </FormScrollView>
-      <ConfirmSheet
-        isDestructive
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('common:discard')}
-        cancelLabel={t('discard.keepEditing')}
-        isOpen={blockedAction !== null}
-        onClose={() => setBlockedAction(null)}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-      />
+      <DiscardChangesGuard hasChanges={isDirty && !isSubmitting} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { SettingsRow, Sheet, Text, useSheet } from '../../components/ui';
+import { useLocale } from '../../libs/i18n';
 
 interface NoticeRowProps {
   name: string;
@@ -14,13 +15,14 @@ export function NoticeRow({
   paragraphs,
 }: NoticeRowProps): ReactElement {
   const sheet = useSheet();
+  const leftAlignment = useLocale().isRtl ? 'end' : 'start';
 
   return (
     <>
       <SettingsRow label={name} description={licence} onPress={sheet.open} />
       <Sheet title={name} isOpen={sheet.isOpen} onClose={sheet.close}>
         {paragraphs.map(paragraph => (
-          <Text key={paragraph} variant="footnote" isLtr>
+          <Text key={paragraph} variant="footnote" align={leftAlignment} isLtr>
             {paragraph}
           </Text>
         ))}
