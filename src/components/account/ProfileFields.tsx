@@ -30,7 +30,7 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
         name="givenName"
         label={t('profile.givenName')}
         hint={isTraveller ? t('profile.givenNameHint') : undefined}
-        icon="hand-wave-outline"
+        icon="card-account-details-outline"
         autoComplete="given-name"
         autoCapitalize="words"
         returnKeyType="done"

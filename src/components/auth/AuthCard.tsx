@@ -45,7 +45,7 @@ export function AuthCard<Values extends FieldValues>({
       <View
         style={[styles.artwork, { height: insets.top + cardTop + CARD_RADIUS }]}
       >
-        <WelcomeArtwork />
+        <WelcomeArtwork isBehindCard />
       </View>
       <FormScrollView
         submitCount={form.formState.submitCount}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { normalizeDigits } from '../../libs/format';
 import { CODE_LENGTH, type ApiForm } from '../../libs/forms';
+import { useLocale } from '../../libs/i18n';
 import { fontFamilies, spacing } from '../../libs/theme';
 import { FieldError, Text, TextInput } from '../ui';
 import { useFieldStyles } from '../ui/form/useFieldStyles';
@@ -27,6 +28,7 @@ export function CodeField<Values extends FieldValues>({
 }: CodeFieldProps<Values>): ReactElement {
   const fieldStyles = useFieldStyles();
   const { t } = useTranslation('auth');
+  const { isRtl } = useLocale();
   const { field, fieldState } = useController({ control: form.control, name });
   const [isFocused, setIsFocused] = useState(false);
   const code: string = field.value;
@@ -48,8 +50,16 @@ export function CodeField<Values extends FieldValues>({
 
   return (
     <View style={fieldStyles.field}>
+      <Text
+        aria-hidden
+        variant="footnote"
+        color="textMuted"
+        style={fieldStyles.hint}
+      >
+        {t('code.label')}
+      </Text>
       <View>
-        <View aria-hidden style={styles.boxes}>
+        <View aria-hidden style={[styles.boxes, isRtl && styles.reversed]}>
           {Array.from({ length: CODE_LENGTH }, (_value, index) => (
             <View
               key={index}
@@ -92,7 +102,9 @@ export function CodeField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  boxes: { flexDirection: 'row', direction: 'ltr', gap: spacing.sm },
+  boxes: { flexDirection: 'row', gap: spacing.sm },
+  // Digits read from left to right in Arabic too.
+  reversed: { flexDirection: 'row-reverse' },
   box: { flex: 1, justifyContent: 'center', paddingHorizontal: 0 },
   digit: { fontFamily: fontFamilies.latin.semibold },
   // iOS sends no touches to a view whose opacity is below 0.01.

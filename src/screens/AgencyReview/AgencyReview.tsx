@@ -33,7 +33,7 @@ export function AgencyReviewScreen({
   route,
 }: StackScreenProps<'AgencyReview'>): ReactElement {
   const { t } = useTranslation(['reviewer', 'agency', 'auth']);
-  const { formatInstant } = useFormatters();
+  const { formatDate } = useFormatters();
   const query = useGetAgencyReviewQuery(route.params.agencyId);
   const refreshControl = usePullToRefresh(query.refetch);
 
@@ -88,7 +88,7 @@ export function AgencyReviewScreen({
                 <DetailRow
                   icon="calendar-outline"
                   label={t('agency:submittedAt')}
-                  value={formatInstant(review.agency.submittedAt)}
+                  value={formatDate(review.agency.submittedAt)}
                 />
               </Card>
               <SectionTitle title={t('history.title')} />

@@ -11,7 +11,7 @@ export function DecisionHistory({
   decisions: AgencyDecision[];
 }): ReactElement {
   const { t } = useTranslation('reviewer');
-  const { formatInstant, joinFacts } = useFormatters();
+  const { formatDate, formatTime, joinFacts } = useFormatters();
 
   return (
     <Card>
@@ -35,7 +35,8 @@ export function DecisionHistory({
               title={t(`${action}.decision`)}
               description={joinFacts([
                 isolateText(reviewerName),
-                formatInstant(decision.createdAt),
+                formatDate(decision.createdAt),
+                formatTime(decision.createdAt),
               ])}
             />
             {decision.reason ? (
