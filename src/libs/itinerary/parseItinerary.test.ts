@@ -79,6 +79,11 @@ describe('parseItinerary', () => {
       '1 EK 2 Y 12MAR 5 LHRDXB HK2 1340 0040 13APR',
     ],
     ['a truncated airport code', '1 EK 2 Y 12MAR 5 LHRDX HK2 1340 2340'],
+    ['a spaced range', '1 EK 2 Y 12MAR 5 LHRDXB HK2 13:40 - 23:40'],
+    [
+      'a third time that is no check-in',
+      '1 EK 2 Y 12MAR 5 LHRDXB HK2 1340 2340 0600',
+    ],
     ['an open segment', '1 EK OPEN Y 19MAR DXBLHR'],
   ])('names a line with %s', (_description, line) => {
     expect(parseLines(LINE, line)).toEqual({

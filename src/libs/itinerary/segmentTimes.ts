@@ -9,6 +9,10 @@ export interface SegmentTimes {
   arriveDateText?: string;
 }
 
+/** A first time that is longer before the second is not a check-in time. */
+const MAX_CHECK_IN_MINUTES = 4 * 60;
+const DAY_MINUTES = 24 * 60;
+
 /** Galileo writes the change of day before the arrival time. */
 const DAY_OFFSET_BY_MARKER: Record<string, number> = {
   '#': 1,
@@ -20,9 +24,10 @@ const DAY_OFFSET_BY_MARKER: Record<string, number> = {
 function createTimesPattern(timeSource: string): RegExp {
   return new RegExp(
     [
-      `^(?:${timeSource} )?`, // check-in time
+      `^(?:(${timeSource}) )?`, // check-in time
       '(?:[A-Z\\d]{1,2} )?', // terminal
       `(${timeSource})`, // departure
+      '(?! - \\d{2}:?\\d{2})', // a hyphen that may be a range rather than a day marker
       '(?:( ?[#+*]| -) ?| |(?<=[A-Z]))', // day marker; only 12-hour times may be joined
       `(${timeSource})`, // arrival
       '(?: ?([-+#¥‡][1-3]))?', // day offset
@@ -57,6 +62,15 @@ function parseTime(timeText: string): number | undefined {
   return isValid ? ((hours % 12) + periodHours) * 60 + minutes : undefined;
 }
 
+function isCheckInTime(timeText: string, departMinutes: number): boolean {
+  const minutes = parseTime(timeText);
+  return (
+    minutes !== undefined &&
+    (departMinutes - minutes + DAY_MINUTES) % DAY_MINUTES <=
+      MAX_CHECK_IN_MINUTES
+  );
+}
+
 /** Reads the part of a normalized segment line that follows its status code. */
 export function parseSegmentTimes(text: string): SegmentTimes | undefined {
   const match = TIMES_PATTERNS.map(pattern => pattern.exec(text)).find(Boolean);
@@ -65,6 +79,7 @@ export function parseSegmentTimes(text: string): SegmentTimes | undefined {
   }
   const [
     ,
+    checkInText,
     departText = '',
     marker = '',
     arriveText = '',
@@ -74,6 +89,9 @@ export function parseSegmentTimes(text: string): SegmentTimes | undefined {
   const departMinutes = parseTime(departText);
   const arriveMinutes = parseTime(arriveText);
   if (departMinutes === undefined || arriveMinutes === undefined) {
+    return undefined;
+  }
+  if (checkInText && !isCheckInTime(checkInText, departMinutes)) {
     return undefined;
   }
   const dayOffset = offsetText
