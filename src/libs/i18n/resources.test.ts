@@ -42,10 +42,13 @@ describe.each(namespaces)('%s namespace', namespace => {
     const keys = flattenStrings(resources[locale][namespace]).map(
       ([key]) => key,
     );
+    const englishKeys = flattenStrings(resources.en[namespace]).map(
+      ([key]) => key,
+    );
     const { pluralCategories } = new Intl.PluralRules(locale).resolvedOptions();
 
-    const missingKeys = keys
-      .filter(key => PLURAL_SUFFIX.test(key))
+    const missingKeys = [...englishKeys, ...keys]
+      .filter(key => /_(one|other)$/.test(key))
       .flatMap(key =>
         pluralCategories.map(form => key.replace(PLURAL_SUFFIX, `_${form}`)),
       )
