@@ -82,6 +82,36 @@ test('acceptance 9: submitting after the window is rejected with "window closed"
   ).toBeVisible();
 });
 
+test('a flight entered by hand shows the duration that the server derives', async ({
+  openApp,
+  t,
+}) => {
+  await postTripRequest(await createTraveller(), {
+    origin: 'SOU',
+    returnDate: null,
+  });
+  const page = await openApp(await createVerifiedAgency());
+  await openOfferEditor(page, t, 'SOU');
+  await page.getByRole('button', { name: 'Add outbound flight' }).click();
+
+  await page.getByRole('button', { name: 'Airline' }).click();
+  await page.getByRole('button', { name: 'Emirates, EK' }).click();
+  await page.getByLabel('Flight number').fill('2');
+  for (const [name, time] of [
+    ['Departure time', '13:40'],
+    ['Arrival time', '00:40'],
+  ] as const) {
+    await page.getByRole('button', { name }).click();
+    await page.getByRole('textbox', { name }).fill(time);
+    await page.keyboard.press('Enter');
+  }
+  await page.getByRole('button', { name: 'Save flight' }).click();
+
+  await expect(
+    page.getByRole('button', { name: 'Edit flight EK 2' }),
+  ).toContainText(/[78]h 00m/);
+});
+
 test('a request posted while Market is open is announced, then listed', async ({
   openApp,
 }) => {

@@ -106,6 +106,9 @@ test('My offers', async ({ openApp, t }) => {
   await expect(
     page.getByRole('button', { name: t('myOffers:offerAgain') }),
   ).toBeVisible();
+  await page
+    .getByText(t('myOffers:outcome.withdrawn.message'))
+    .scrollIntoViewIfNeeded();
   await capture(page, 'agency-offer-withdrawn');
 });
 

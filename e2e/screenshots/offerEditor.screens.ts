@@ -148,6 +148,28 @@ test('Offer editor revising connecting flights', async ({ openApp, t }) => {
   await capture(page, 'offer-editor-revise');
 });
 
+test('Offer editor with a draft, then a cancelled request', async ({
+  openApp,
+  t,
+}) => {
+  const traveller = await createTraveller();
+  const tripRequest = await postTripRequest(traveller, { origin: 'LPL' });
+  const page = await openApp(await createVerifiedAgency());
+  await openOfferEditor(page, t, 'LPL');
+  await fillOffer(page, t, tripRequest, '1236');
+  await page.reload();
+  await openOfferEditor(page, t, 'LPL');
+  await expect(page.getByText(t('offerEditor:draft.restored'))).toBeVisible();
+  await capture(page, 'offer-editor-draft');
+
+  await traveller.api.post(`/requests/${tripRequest.id}/cancel`);
+  await page.getByRole('button', { name: t('offerEditor:submit') }).click();
+  await expect(
+    page.getByText(t('offerEditor:unavailable.ended.title')),
+  ).toBeVisible();
+  await capture(page, 'offer-editor-ended');
+});
+
 test('Offer editor for a pool', async ({ openApp, t, language }) => {
   const poolTrip = {
     origin: language === 'en' ? 'CWL' : 'EMA',

@@ -1,5 +1,6 @@
 import { createI18n } from '../i18n';
-import { createFormatters, removeDirectionMarks } from '.';
+import { removeDirectionMarks } from './direction';
+import { createFormatters } from './useFormatters';
 
 const english = createFormatters(createI18n('en').t, 'en');
 const arabic = createFormatters(createI18n('ar').t, 'ar');

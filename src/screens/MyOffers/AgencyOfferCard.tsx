@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: spacing.sm,
   },
-  price: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  price: { flexGrow: 1, flexShrink: 1 },
 });

@@ -27,6 +27,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'ref' | 'style'> {
   /** Hides the text and adds a button that reveals it. */
   isPassword?: boolean;
   style?: StyleProp<ViewStyle>;
+  inputStyle?: TextInputProps['style'];
   ref?: Ref<{ focus: () => void }>;
 }
 
@@ -44,6 +45,7 @@ export function TextField({
   end,
   isPassword = false,
   style,
+  inputStyle,
   ref,
   onFocus,
   onBlur,
@@ -80,7 +82,7 @@ export function TextField({
             aria-label={label}
             accessibilityHint={error ?? hint}
             secureTextEntry={isPassword && !isRevealed}
-            style={inputProps.multiline && styles.multiline}
+            style={[inputProps.multiline && styles.multiline, inputStyle]}
             onFocus={event => {
               setIsFocused(true);
               onFocus?.(event);

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Notice, TextField } from '../../../components/ui';
 import { useErrorMessages } from '../../../libs/errors';
 import { isolateLtr } from '../../../libs/format';
@@ -64,6 +65,7 @@ export function PasteItineraryForm({
         spellCheck={false}
         multiline
         isLtr
+        inputStyle={styles.input}
       />
       {hasTooMany && (
         <Notice
@@ -102,3 +104,8 @@ export function PasteItineraryForm({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Segment lines are long, and are left-aligned Latin text in either language.
+  input: { minHeight: 96, fontSize: 13, textAlign: 'left' },
+});
