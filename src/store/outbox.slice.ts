@@ -15,13 +15,13 @@ export interface OutboxMessage
 interface OutboxState {
   /** Oldest first. */
   messages: OutboxMessage[];
-  /** The idempotency keys of the messages to send. Not persisted, so a restart marks them as failed. */
-  queuedKeys: string[];
+  /** The messages to send, in order. Not persisted, so a restart marks them as failed. */
+  queue: OutboxMessage[];
 }
 
 type SendResult = Pick<OutboxMessage, 'idempotencyKey' | 'sequence'>;
 
-const initialState: OutboxState = { messages: [], queuedKeys: [] };
+const initialState: OutboxState = { messages: [], queue: [] };
 
 function omitMessage(messages: OutboxMessage[], key: string): OutboxMessage[] {
   return messages.filter(({ idempotencyKey }) => idempotencyKey !== key);
@@ -43,11 +43,11 @@ export const outboxSlice = createSlice({
     messageQueued(state, { payload: message }: PayloadAction<OutboxMessage>) {
       const key = message.idempotencyKey;
       state.messages = [...omitMessage(state.messages, key), message];
-      state.queuedKeys.push(key);
+      state.queue.push(message);
     },
     sendFinished(state, { payload: result }: PayloadAction<SendResult>) {
       const key = result.idempotencyKey;
-      state.queuedKeys = state.queuedKeys.filter(queued => queued !== key);
+      state.queue = omitMessage(state.queue, key);
       const message = state.messages.find(item => item.idempotencyKey === key);
       if (message) {
         message.sequence = result.sequence;

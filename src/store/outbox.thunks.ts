@@ -4,18 +4,12 @@ import {
   sendFinished,
   type OutboxMessage,
 } from './outbox.slice';
-import type { AppThunk, RootState } from './store';
-
-function selectNextMessage({ outbox }: RootState): OutboxMessage | undefined {
-  return outbox.messages.find(({ idempotencyKey }) =>
-    outbox.queuedKeys.includes(idempotencyKey),
-  );
-}
+import type { AppThunk } from './store';
 
 /** Sends one message at a time, so that the server numbers them in the order written. */
 function sendQueuedMessages(): AppThunk {
   return async (dispatch, getState) => {
-    let message = selectNextMessage(getState());
+    let message = getState().outbox.queue[0];
     while (message) {
       const { bookingId, idempotencyKey, text } = message;
       const { data } = await dispatch(
@@ -25,7 +19,7 @@ function sendQueuedMessages(): AppThunk {
         ),
       );
       dispatch(sendFinished({ idempotencyKey, sequence: data?.sequence }));
-      message = selectNextMessage(getState());
+      message = getState().outbox.queue[0];
     }
   };
 }
@@ -33,7 +27,7 @@ function sendQueuedMessages(): AppThunk {
 /** Sends a new message, or retries a failed one under its original idempotency key. */
 export function submitMessage(message: OutboxMessage): AppThunk {
   return async (dispatch, getState) => {
-    const isIdle = selectNextMessage(getState()) === undefined;
+    const isIdle = getState().outbox.queue.length === 0;
     dispatch(messageQueued(message));
     if (isIdle) {
       await dispatch(sendQueuedMessages());

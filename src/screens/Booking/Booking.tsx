@@ -16,14 +16,7 @@ import { useAttachmentUpload } from './tickets/useAttachmentUpload';
 import { Travellers } from './travellers/Travellers';
 import type { BookingSheet, WorkspaceActions } from './workspace';
 
-export function BookingScreen(
-  props: StackScreenProps<'Booking'>,
-): ReactElement {
-  // A notification can replace `bookingId`, and no draft or upload may carry over.
-  return <Workspace key={props.route.params.bookingId} {...props} />;
-}
-
-function Workspace({
+export function BookingScreen({
   navigation,
   route,
 }: StackScreenProps<'Booking'>): ReactElement {

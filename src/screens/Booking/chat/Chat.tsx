@@ -13,6 +13,7 @@ import type { Booking } from '../../../types/api.generated';
 import { ChatSkeleton } from './ChatSkeleton';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
+import { ReconnectingLine } from './ReconnectingLine';
 import { useChatMessages } from './useChatMessages';
 import { useUnreadMessages } from './useUnreadMessages';
 
@@ -63,6 +64,7 @@ export function Chat({ booking }: { booking: Booking }): ReactElement {
       </View>
       <Divider />
       <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+        <ReconnectingLine />
         {booking.allowedActions.includes('send_message') ? (
           <Composer bookingId={booking.id} otherPartyName={name} />
         ) : (

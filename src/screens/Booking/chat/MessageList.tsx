@@ -2,9 +2,9 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { RefetchErrorNotice } from '../../../components/data';
 import { spacing, useTheme } from '../../../libs/theme';
-import type { QueryResult } from '../../../store/api/queryResult';
 import { buildChatRows, type ChatMessage, type ChatRow } from './chatRows';
 import { MessageRow } from './MessageRow';
+import { useOlderMessages, type MessagesQuery } from './useOlderMessages';
 
 /** New messages scroll into view only while the list is within 80 points of its end. */
 const VISIBLE_POSITION = {
@@ -13,11 +13,7 @@ const VISIBLE_POSITION = {
 };
 
 interface MessageListProps {
-  query: QueryResult<unknown> & {
-    hasNextPage: boolean;
-    isFetchNextPageError: boolean;
-    fetchNextPage: () => Promise<unknown>;
-  };
+  query: MessagesQuery;
   /** Newest first. */
   messages: ChatMessage[];
   otherPartyName: string;
@@ -32,6 +28,7 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { colors } = useTheme();
   const listRef = useRef<FlatList<ChatRow>>(null);
+  const requestOlderMessages = useOlderMessages(query);
   const rows = useMemo(() => buildChatRows(messages), [messages]);
   const sendingKey = rows.find(row => row.message.delivery === 'sending')?.key;
 
@@ -64,7 +61,7 @@ export function MessageList({
         />
       )}
       initialNumToRender={20}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      onEndReached={requestOlderMessages}
       maintainVisibleContentPosition={VISIBLE_POSITION}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -6,9 +6,9 @@ import type { ChatMessage } from './chatRows';
 
 function addDelivery(
   message: OutboxMessage,
-  queuedKeys: string[],
+  queue: OutboxMessage[],
 ): ChatMessage {
-  if (queuedKeys.includes(message.idempotencyKey)) {
+  if (queue.some(queued => queued.idempotencyKey === message.idempotencyKey)) {
     return { ...message, delivery: 'sending' };
   }
   return { ...message, delivery: message.sequence ? 'sent' : 'failed' };
@@ -19,16 +19,16 @@ export function useChatMessages(
   bookingId: string,
   history: Message[],
 ): ChatMessage[] {
-  const { messages, queuedKeys } = useAppSelector(state => state.outbox);
+  const { messages, queue } = useAppSelector(state => state.outbox);
 
   return useMemo(
     () => [
       ...messages
         .filter(message => message.bookingId === bookingId)
-        .map(message => addDelivery(message, queuedKeys))
+        .map(message => addDelivery(message, queue))
         .reverse(),
       ...history.map(message => ({ ...message, delivery: 'stored' as const })),
     ],
-    [bookingId, history, messages, queuedKeys],
+    [bookingId, history, messages, queue],
   );
 }

@@ -1,0 +1,70 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { StackRoutes } from '../../src/navigation/routes';
+import type { Booking, Message, User } from '../../src/types/api.generated';
+import { createTestApp, type TestApp } from './createTestApp';
+import type { RecordedCall, Route } from './fakeApiServer';
+import { buildBooking, buildPassportRecord } from './fixtures/bookings';
+import { buildPage } from './fixtures/market';
+
+const EVENT_TARGET = { room: 'booking:booking-1', resourceId: 'booking-1' };
+
+export interface BookingApp extends TestApp {
+  openSection(section: StackRoutes['Booking']['section']): Promise<void>;
+  /** Changes the served booking and publishes `booking.status`. */
+  publishBooking(changes: Partial<Booking>): void;
+  /** Serves `messages`, newest first, and publishes `chat.message`. */
+  publishMessages(messages: Message[]): void;
+}
+
+/** Creates an app whose server holds `booking-1`, with one passport and no messages. */
+export async function createBookingApp(
+  overrides?: Partial<Booking>,
+  user?: User,
+): Promise<BookingApp> {
+  const app = await createTestApp({ user });
+  const { api, sockets } = app;
+  api.setResponse('GET /bookings/{id}', buildBooking(overrides));
+  api.setResponse('GET /bookings/{id}/passport', {
+    items: [buildPassportRecord()],
+  });
+  api.setResponse('GET /bookings/{id}/messages', buildPage([]));
+  api.setResponse('POST /bookings/{id}/messages/read', undefined);
+
+  return {
+    ...app,
+    async openSection(section) {
+      await app.launch('Booking', { bookingId: 'booking-1', section });
+      await screen.findByText('Dubai booking');
+    },
+    publishBooking(changes) {
+      api.setResponse(
+        'GET /bookings/{id}',
+        buildBooking({ ...overrides, ...changes }),
+      );
+      sockets.replayEvent({ type: 'booking.status', ...EVENT_TARGET });
+    },
+    publishMessages(messages) {
+      api.setResponse('GET /bookings/{id}/messages', buildPage(messages));
+      sockets.replayEvent({ type: 'chat.message', ...EVENT_TARGET });
+    },
+  };
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function waitForCalls<R extends Route>(
+  { api }: TestApp,
+  route: R,
+  callCount = 1,
+): Promise<RecordedCall<R>[]> {
+  await waitFor(() => expect(api.getCalls(route)).toHaveLength(callCount));
+  return api.getCalls(route);
+}
+
+/** Returns a function that gives everything written to storage since this call. */
+export function recordStorageWrites({ dependencies }: TestApp): () => string {
+  const setItem = jest.spyOn(dependencies.storage, 'setItem');
+  return () => setItem.mock.calls.flat().join('\n');
+}

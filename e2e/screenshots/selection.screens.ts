@@ -1,0 +1,65 @@
+import {
+  addDays,
+  capture,
+  createTraveller,
+  createVerifiedAgency,
+  expect,
+  failApi,
+  postTripRequest,
+  reviseOffer,
+  submitOffer,
+  test,
+  TWO_ADULT_PASSPORTS,
+} from '../support';
+import { fillPassport, openPassportForm } from '../support/selection';
+import { clickButton } from '../support/workspace';
+
+test('Select an offer', async ({ openApp, t }) => {
+  const traveller = await createTraveller();
+  const agent = await createVerifiedAgency();
+  const tripRequest = await postTripRequest(traveller, {
+    adults: 1,
+    children: 1,
+  });
+  const offer = await submitOffer(agent, tripRequest);
+  const page = await openApp(traveller);
+
+  await openPassportForm(page, t, tripRequest, offer);
+  await capture(page, 'select-passport');
+  await clickButton(page, t('next'));
+  await capture(page, 'select-passport-invalid');
+
+  await fillPassport(page, t, TWO_ADULT_PASSPORTS[0]!);
+  await clickButton(page, t('next'));
+  await expect(
+    page.getByText(t('passports:selection.stepTitle.child')),
+  ).toBeVisible();
+  await fillPassport(page, t, {
+    ...TWO_ADULT_PASSPORTS[1]!,
+    birthDate: addDays(tripRequest.departDate, -2500),
+    expiry: addDays(tripRequest.departDate, 90),
+  });
+  await capture(page, 'select-passport-expiry-warning');
+  await clickButton(page, t('next'));
+  await capture(page, 'select-confirmation');
+
+  await failApi(page, '/offers/*/select');
+  await clickButton(page, t('passports:confirmation.confirm'));
+  await page
+    .getByText(t('passports:confirmation.payment'))
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'select-error');
+
+  await reviseOffer(agent, tripRequest, offer, {
+    totalPrice: '1290',
+    checkedBagKg: 23,
+  });
+  await expect(page.getByText(t('passports:changed.title'))).toBeVisible();
+  await capture(page, 'select-offer-changed');
+
+  await agent.api.post(`/offers/${offer.id}/withdraw`);
+  await expect(
+    page.getByText(t('passports:unavailable.formKept')),
+  ).toBeVisible();
+  await capture(page, 'select-offer-withdrawn');
+});

@@ -1,0 +1,97 @@
+import { expect, type Page } from '@playwright/test';
+import type { i18n } from 'i18next';
+import type {
+  Offer,
+  PassportInput,
+  TripRequest,
+} from '../../src/types/api.generated';
+import { TWO_ADULT_PASSPORTS } from './bookings';
+import { clickButton } from './workspace';
+
+type Translate = i18n['t'];
+
+export async function openPassportForm(
+  page: Page,
+  t: Translate,
+  tripRequest: TripRequest,
+  offer: Offer,
+): Promise<void> {
+  await page.goto(`/#safarsouq://requests/${tripRequest.id}`);
+  await chooseOffer(page, t, offer);
+}
+
+/** Goes from the request's offer list to the passport form. */
+export async function chooseOffer(
+  page: Page,
+  t: Translate,
+  { agencyName }: Offer,
+): Promise<void> {
+  await page
+    .getByRole('button', { name: new RegExp(`^${agencyName}`) })
+    .click();
+  await clickButton(page, t('offers:select'));
+}
+
+export async function pickDate(
+  page: Page,
+  label: string,
+  date: string,
+): Promise<void> {
+  await page.getByRole('button', { name: label }).click();
+  const input = page.getByRole('dialog').getByLabel(label);
+  await input.fill(date);
+  await input.press('Enter');
+}
+
+async function pickCountry(
+  page: Page,
+  label: string,
+  countryCode: string,
+): Promise<void> {
+  await page.getByRole('button', { name: label }).click();
+  const sheet = page.getByRole('dialog', { name: label });
+  await sheet.getByRole('searchbox').fill(countryCode);
+  await sheet
+    .getByRole('button', { name: new RegExp(`, ${countryCode}$`) })
+    .click();
+}
+
+/** Leaves the issuing country to follow the nationality. */
+export async function fillPassport(
+  page: Page,
+  t: Translate,
+  passport: PassportInput,
+): Promise<void> {
+  for (const field of ['givenName', 'familyName', 'number'] as const) {
+    await page
+      .getByRole('textbox', { name: t(`passports:fields.${field}`) })
+      .fill(passport[field]);
+  }
+  await pickDate(page, t('passports:fields.birthDate'), passport.birthDate);
+  await page
+    .getByRole('radio', {
+      name: t(`passports:sex.${passport.sex}`),
+      exact: true,
+    })
+    .click();
+  await pickDate(page, t('passports:fields.expiry'), passport.expiry);
+  await pickCountry(
+    page,
+    t('passports:fields.nationality'),
+    passport.nationality,
+  );
+}
+
+/** Completes one step for each passport, and ends on the confirmation. */
+export async function fillPassports(
+  page: Page,
+  t: Translate,
+  passports = TWO_ADULT_PASSPORTS,
+): Promise<void> {
+  for (const [index, passport] of passports.entries()) {
+    const stepPrefix = t('components:stepPrefix', { stepNumber: index + 1 });
+    await expect(page.getByRole('heading', { name: stepPrefix })).toBeVisible();
+    await fillPassport(page, t, passport);
+    await clickButton(page, t('next'));
+  }
+}
