@@ -41,7 +41,7 @@ test('acceptance 7: selecting an offer marks the others lost and opens a booking
   await openPassportForm(page, t, tripRequest, offer);
   await fillPassports(page, t);
   await expect(
-    page.getByText('Only Marsa Voyages will see these details'),
+    page.getByText('Only Marsa Voyages will see your passports'),
   ).toBeVisible();
   await clickButton(page, 'Confirm and share');
 

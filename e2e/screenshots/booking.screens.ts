@@ -148,7 +148,7 @@ test('Booking travellers and tickets', async ({ openApp, t }) => {
   await showSection(t('bookings:sections.travellers'));
   await clickButton(
     page,
-    t('passports:correction.actionFor', { name: 'LAYLA HADDAD' }),
+    t('passports:editTraveller', { name: 'LAYLA HADDAD' }),
   );
   await page
     .getByRole('textbox', { name: t('passports:fields.givenName') })

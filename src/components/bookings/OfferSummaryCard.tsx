@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../libs/theme';
 import type { Offer } from '../../types/api.generated';
-import { LegRow, OfferItinerary, OfferTerms, OfferWarnings } from '../offers';
+import {
+  IconLine,
+  LegRow,
+  OfferItinerary,
+  OfferTerms,
+  OfferWarnings,
+} from '../offers';
 import { Card, Divider, Icon, Sheet, Text, Touchable, useSheet } from '../ui';
 
 interface OfferSummaryCardProps {
@@ -31,6 +37,9 @@ export function OfferSummaryCard({
           hasDate
         />
       ))}
+      {offer.hotelName ? (
+        <IconLine icon="bed-outline" variant="subhead" text={offer.hotelName} />
+      ) : null}
       <OfferWarnings warnings={offer.warnings} />
       <Divider />
       <Touchable onPress={detailSheet.open} style={styles.link}>

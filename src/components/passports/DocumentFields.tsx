@@ -40,12 +40,14 @@ export function DocumentFields({
         control={form.control}
         name="number"
         label={t('fields.number')}
+        placeholder={t('placeholders.number')}
         icon="passport"
         returnKeyType="done"
       />
       <DateField
         {...expiry}
         label={t('fields.expiry')}
+        placeholder={t('placeholders.date')}
         initialDate={addDays(rules.today, TYPICAL_VALIDITY_DAYS)}
       />
       <ExpiryWarning
@@ -55,12 +57,14 @@ export function DocumentFields({
       <CountryField
         {...nationality}
         label={t('fields.nationality')}
+        placeholder={t('placeholders.country')}
         icon="flag-outline"
         onChange={changeNationality}
       />
       <CountryField
         {...issuingCountry}
         label={t('fields.issuingCountry')}
+        placeholder={t('placeholders.country')}
         icon="earth"
       />
     </>

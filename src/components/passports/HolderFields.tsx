@@ -35,6 +35,7 @@ export function HolderFields({ form, rules }: HolderFieldsProps): ReactElement {
         control={form.control}
         name="givenName"
         label={t('fields.givenName')}
+        placeholder={t('placeholders.name')}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('familyName')}
@@ -44,12 +45,14 @@ export function HolderFields({ form, rules }: HolderFieldsProps): ReactElement {
         control={form.control}
         name="familyName"
         label={t('fields.familyName')}
+        placeholder={t('placeholders.name')}
         hint={t('singleNameHint')}
         returnKeyType="done"
       />
       <DateField
         {...birthDate}
         label={t('fields.birthDate')}
+        placeholder={t('placeholders.date')}
         initialDate={addDays(rules.today, -365 * TYPICAL_AGES[rules.ageGroup])}
         maximumDate={rules.today}
       />

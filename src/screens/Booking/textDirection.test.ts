@@ -17,7 +17,7 @@ describe('isolateDigitGroups', () => {
     'keeps %j in order inside Arabic text',
     groups => {
       expect(isolateDigitGroups(`الرقم ${groups} شكرًا`)).toBe(
-        `الرقم ${isolateLtr(groups)} شكرًا`,
+        `الرقم ${isolateLtr(groups.replaceAll(' ', '\u00a0'))} شكرًا`,
       );
     },
   );

@@ -1,5 +1,6 @@
 import { isolateLtr } from '../../libs/format';
 
+const NO_BREAK_SPACE = '\u00a0';
 const LETTER = /\p{L}/u;
 const ARABIC_CHARACTER = /\p{Script=Arabic}/u;
 /** A word that contains a digit, followed by more of them or by upper-case codes. */
@@ -14,9 +15,11 @@ export function isRtlText(text: string): boolean {
   return hasArabicLetters(LETTER.exec(text)?.[0] ?? '');
 }
 
-/** After an Arabic word, the groups of a phone or account number would otherwise be reversed. */
+/** Keeps a phone or account number in order and on one line. After an Arabic word, its groups would be reversed. */
 export function isolateDigitGroups(text: string): string {
   return text.replace(DIGIT_GROUPS, groups =>
-    /[+ -]/.test(groups) ? isolateLtr(groups) : groups,
+    /[+ -]/.test(groups)
+      ? isolateLtr(groups.replaceAll(' ', NO_BREAK_SPACE))
+      : groups,
   );
 }

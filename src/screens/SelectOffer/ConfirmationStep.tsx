@@ -81,6 +81,10 @@ export function ConfirmationStep({
         title={t('confirmation.sharingTitle', { agency: offer.agencyName })}
         message={t('confirmation.sharingMessage')}
       />
+      <OfferSummaryCard
+        offer={offer}
+        header={<OfferPriceRow offer={offer} />}
+      />
       <Card>
         {travellers.map(traveller => (
           <TravellerRow
@@ -90,10 +94,7 @@ export function ConfirmationStep({
           />
         ))}
       </Card>
-      <OfferSummaryCard
-        offer={offer}
-        header={<OfferPriceRow offer={offer} />}
-      />
+
       <Notice icon="bank-outline" message={t('confirmation.payment')} />
     </FormScrollView>
   );

@@ -117,7 +117,7 @@ describe('the confirmation', () => {
     await openConfirmation();
 
     expect(
-      screen.getByText('Only Marsa Voyages will see these details'),
+      screen.getByText('Only Marsa Voyages will see your passports'),
     ).toBeOnTheScreen();
   });
 

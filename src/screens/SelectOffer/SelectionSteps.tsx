@@ -7,13 +7,24 @@ import type { Offer, TripRequest } from '../../types/api.generated';
 import { ConfirmationStep } from './ConfirmationStep';
 import { PassportStep } from './PassportStep';
 import type { Selection } from './useSelection';
-import { useTravellers } from './useTravellers';
+import { useTravellers, type Traveller } from './useTravellers';
 
 interface SelectionStepsProps {
   tripRequest: TripRequest;
   offer: Offer;
   selection: Selection;
   onClose: () => void;
+}
+
+/** Returns the first step from `startIndex` without a valid passport, or else the confirmation. */
+function findIncompleteStep(
+  travellers: Traveller[],
+  startIndex: number,
+): number {
+  const traveller = travellers
+    .slice(startIndex)
+    .find(({ passport }) => !passport);
+  return traveller?.index ?? travellers.length;
 }
 
 /** One step for each traveller's passport, then the confirmation. */
@@ -26,9 +37,8 @@ export function SelectionSteps({
   const { t } = useTranslation('passports');
   const travellers = useTravellers(tripRequest, offer);
   const [acceptedOffer, setAcceptedOffer] = useState(offer);
-  const [stepIndex, setStepIndex] = useState(
-    () =>
-      travellers.find(({ passport }) => !passport)?.index ?? travellers.length,
+  const [stepIndex, setStepIndex] = useState(() =>
+    findIncompleteStep(travellers, 0),
   );
   const traveller = travellers[stepIndex];
   const goBack = (): void => setStepIndex(stepIndex - 1);
@@ -36,7 +46,7 @@ export function SelectionSteps({
 
   function goForward(): void {
     selection.clearError();
-    setStepIndex(stepIndex + 1);
+    setStepIndex(findIncompleteStep(travellers, stepIndex + 1));
   }
 
   function acceptChanges(): void {

@@ -37,7 +37,7 @@ export function TravellerRow({
           <IconButton
             icon="pencil-outline"
             iconSize={20}
-            label={t('confirmation.editTraveller', { name })}
+            label={t('editTraveller', { name })}
             onPress={onEdit}
           />
         }

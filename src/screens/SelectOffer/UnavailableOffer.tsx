@@ -41,6 +41,8 @@ export function UnavailableOffer({
   );
   const canSelectAnother = tripRequest.allowedActions.includes('select');
   const reason = getReason(tripRequest, offer);
+  const isRequestActive =
+    reason === 'offerExpired' || reason === 'offerWithdrawn';
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -57,7 +59,7 @@ export function UnavailableOffer({
           onPress: onShowRequest,
         }}
       />
-      {canSelectAnother && hasDrafts && (
+      {isRequestActive && hasDrafts && (
         <Notice
           tone="info"
           icon="shield-lock-outline"

@@ -31,6 +31,7 @@ export function Chat({ booking }: { booking: Booking }): ReactElement {
   );
   const messages = useChatMessages(booking.id, history);
   const firstUnreadSequence = useUnreadMessages(booking, history);
+  const canSend = booking.allowedActions.includes('send_message');
 
   return (
     // The keyboard covers the bottom inset, so the offset takes that padding back.
@@ -54,8 +55,11 @@ export function Chat({ booking }: { booking: Booking }): ReactElement {
               {() => (
                 <EmptyState
                   icon="message-text-outline"
-                  title={t('empty.title')}
-                  message={t(`empty.${role}`, { name })}
+                  tone={canSend ? 'accent' : 'neutral'}
+                  title={t(canSend ? 'empty.title' : 'empty.closedTitle')}
+                  message={
+                    canSend ? t(`empty.${role}`, { name }) : t('empty.closed')
+                  }
                 />
               )}
             </QueryView>
@@ -65,8 +69,8 @@ export function Chat({ booking }: { booking: Booking }): ReactElement {
       <Divider />
       <View style={[styles.footer, { marginBottom: insets.bottom }]}>
         <ReconnectingLine />
-        {booking.allowedActions.includes('send_message') ? (
-          <Composer bookingId={booking.id} otherPartyName={name} />
+        {canSend ? (
+          <Composer bookingId={booking.id} />
         ) : (
           <Text variant="subhead" color="textMuted" align="center">
             {t('closed')}

@@ -14,15 +14,7 @@ import {
 import { submitMessage } from '../../../store/outbox.thunks';
 import { useTextForm, type TextValues } from '../useTextForm';
 
-interface ComposerProps {
-  bookingId: string;
-  otherPartyName: string;
-}
-
-export function Composer({
-  bookingId,
-  otherPartyName,
-}: ComposerProps): ReactElement {
+export function Composer({ bookingId }: { bookingId: string }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('chat');
   const dispatch = useAppDispatch();
@@ -59,7 +51,7 @@ export function Composer({
           <TextInput
             multiline
             aria-label={t('input')}
-            placeholder={t('placeholder', { name: otherPartyName })}
+            placeholder={t('placeholder')}
             value={field.value}
             onChangeText={field.onChange}
             style={styles.input}

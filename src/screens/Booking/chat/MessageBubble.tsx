@@ -17,11 +17,13 @@ const DELIVERY_ICONS: Record<ChatMessage['delivery'], IconName> = {
 
 interface MessageBubbleProps {
   message: ChatMessage;
+  startsGroup: boolean;
   otherPartyName: string;
 }
 
 export function MessageBubble({
   message: { senderId, text, createdAt, delivery },
+  startsGroup,
   otherPartyName,
 }: MessageBubbleProps): ReactElement {
   const styles = useStyles();
@@ -40,6 +42,16 @@ export function MessageBubble({
         delivery === 'failed' && styles.failed,
       ]}
     >
+      {startsGroup && !isOwn && (
+        <Text
+          variant="footnote"
+          weight="semibold"
+          color="accentText"
+          numberOfLines={1}
+        >
+          {otherPartyName}
+        </Text>
+      )}
       <UserText text={text} />
       <View style={styles.status}>
         <Text variant="caption" color="textMuted" isTabular>

@@ -40,7 +40,11 @@ export function MessageRow({
           <View style={styles.unreadLine} />
         </View>
       )}
-      <MessageBubble message={message} otherPartyName={otherPartyName} />
+      <MessageBubble
+        message={message}
+        startsGroup={startsGroup}
+        otherPartyName={otherPartyName}
+      />
       {message.delivery === 'failed' && (
         <FailedMessageActions message={message} />
       )}

@@ -27,6 +27,9 @@ export function CancellationCard({
     >
       {cancellation.reason ? (
         <StatusCardPanel>
+          <Text variant="footnote" color="textMuted">
+            {t('cancel.reason')}
+          </Text>
           <UserText text={cancellation.reason} />
         </StatusCardPanel>
       ) : null}

@@ -10,12 +10,12 @@ import { sizes, spacing } from '../../../libs/theme';
 import type { Booking } from '../../../types/api.generated';
 
 export function OtherPartyRow({ booking }: { booking: Booking }): ReactElement {
-  const { t } = useTranslation('bookings');
-  const { formatDate, formatTripSummary } = useFormatters();
+  const { t } = useTranslation(['bookings', 'trip']);
+  const { formatDate, formatTripSummary, joinFacts } = useFormatters();
   const navigation = useNavigation();
   const isAgent = usePartyRole() === 'agent';
   const name = useOtherPartyName(booking);
-  const { agencyId, agencyName, agencyVerifiedAt } = booking;
+  const { agencyId, agencyName, agencyVerifiedAt, trip } = booking;
   const isVerified = booking.agencyStatus === 'verified';
 
   if (isAgent || !agencyName) {
@@ -23,7 +23,10 @@ export function OtherPartyRow({ booking }: { booking: Booking }): ReactElement {
       <InfoRow
         icon={isAgent ? 'account-outline' : 'storefront-outline'}
         title={name}
-        description={formatTripSummary(booking.trip)}
+        description={joinFacts([
+          formatTripSummary(trip),
+          trip.rooms !== undefined && t('trip:rooms', { count: trip.rooms }),
+        ])}
       />
     );
   }

@@ -165,8 +165,11 @@ describe('cancelling a booking', () => {
 
     await pressButton('Post again');
 
+    expect(await waitForCalls(app, 'GET /requests/{id}')).toMatchObject([
+      { id: 'request-1' },
+    ]);
     expect(
-      await screen.findByRole('button', { name: /^To: Dubai/ }),
+      await screen.findByRole('heading', { name: 'New request' }),
     ).toBeOnTheScreen();
   });
 });

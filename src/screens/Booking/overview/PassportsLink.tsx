@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Card, Icon, InfoRow } from '../../../components/ui';
+import { Card, InfoRow } from '../../../components/ui';
 import { usePassportAccessTexts } from '../usePassportAccessTexts';
 import type { WorkspaceProps } from '../workspace';
 
@@ -15,7 +15,6 @@ export function PassportsLink({
         icon="shield-lock-outline"
         title={sharing}
         description={removal}
-        end={<Icon name="chevron-right" size={22} />}
       />
     </Card>
   );

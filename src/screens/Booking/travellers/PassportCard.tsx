@@ -6,7 +6,7 @@ import {
   ExpiryWarning,
   formatFullName,
 } from '../../../components/passports';
-import { Button, Card, Divider, InfoRow } from '../../../components/ui';
+import { Card, Divider, IconButton, InfoRow } from '../../../components/ui';
 import { useFormatters } from '../../../libs/format';
 import { useLocale } from '../../../libs/i18n';
 import { getAgeGroup } from '../../../libs/passports';
@@ -51,11 +51,11 @@ export function PassportCard({
         description={t(`ageGroup.${ageGroup}`)}
         end={
           onCorrect && (
-            <Button
-              size="small"
-              variant="subtle"
-              label={t('correction.action')}
-              accessibilityLabel={t('correction.actionFor', { name })}
+            <IconButton
+              icon="pencil-outline"
+              iconSize={20}
+              variant="filled"
+              label={t('editTraveller', { name })}
               onPress={onCorrect}
             />
           )

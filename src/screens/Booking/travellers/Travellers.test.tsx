@@ -123,7 +123,7 @@ describe("a booking's passports", () => {
 describe('correcting a passport', () => {
   async function changeGivenName(givenName: string) {
     const app = await openTravellers();
-    await pressButton('Correct LAYLA HADDAD');
+    await pressButton('Edit LAYLA HADDAD');
     fireEvent.changeText(
       await screen.findByLabelText('Given names'),
       givenName,
@@ -158,6 +158,6 @@ describe('correcting a passport', () => {
     });
     await screen.findByText('LAYLA HADDAD');
 
-    expect(screen.queryByText('Correct')).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('Edit LAYLA HADDAD')).not.toBeOnTheScreen();
   });
 });
