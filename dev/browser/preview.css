@@ -21,6 +21,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline field starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .artwork-definitions {
   position: absolute;
   width: 0;
