@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { isolateText, useFormatters } from '../../libs/format';
 import { spacing } from '../../libs/theme';
 import { useGetCurrentUserQuery } from '../../store/api/account.api';
@@ -39,7 +39,7 @@ function PendingContent({ agency }: ContentProps): ReactElement {
   const { formatDate } = useFormatters();
 
   return (
-    <>
+    <View style={styles.stack}>
       <EmptyState
         icon="timer-sand"
         title={t('pending.title')}
@@ -53,7 +53,7 @@ function PendingContent({ agency }: ContentProps): ReactElement {
           value={formatDate(agency.submittedAt)}
         />
       </Card>
-    </>
+    </View>
   );
 }
 
@@ -62,7 +62,7 @@ function RejectedContent({ agency }: ContentProps): ReactElement {
   const navigation = useNavigation();
 
   return (
-    <>
+    <View style={styles.stack}>
       <EmptyState
         icon="file-document-alert-outline"
         tone="danger"
@@ -74,7 +74,7 @@ function RejectedContent({ agency }: ContentProps): ReactElement {
         label={t('rejected.resubmit')}
         onPress={() => navigation.navigate('AgencyResubmission')}
       />
-    </>
+    </View>
   );
 }
 
@@ -82,7 +82,7 @@ function SuspendedContent({ agency }: ContentProps): ReactElement {
   const { t } = useTranslation('agency');
 
   return (
-    <>
+    <View style={styles.stack}>
       <EmptyState
         icon="pause-circle-outline"
         tone="danger"
@@ -102,10 +102,11 @@ function SuspendedContent({ agency }: ContentProps): ReactElement {
           description={t('suspended.bookingsMessage')}
         />
       </Card>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+  stack: { gap: spacing.md },
 });
