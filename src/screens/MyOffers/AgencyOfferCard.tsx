@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
   },
   price: { flexGrow: 1, flexShrink: 1 },

@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import type { TestApp } from '../../../../dev/testing/createTestApp';
 import { DATE_PICKER_LABEL } from '../../../../dev/testing/InMemoryDatePicker';
 import {
@@ -119,6 +124,20 @@ describe('entering a flight', () => {
     expect(
       screen.getByRole('button', { name: 'Airline: 0Q' }),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps a half-entered flight when its sheet is closed', async () => {
+    await launchOfferEditor();
+    await pressButton('Add outbound flight');
+    fireEvent.changeText(await screen.findByLabelText('Flight number'), '2');
+    const sheet = within(screen.getByLabelText('Flight details'));
+    fireEvent.press(sheet.getByRole('button', { name: 'Close' }));
+
+    await pressButton('Add outbound flight');
+
+    expect(await screen.findByLabelText('Flight number')).toHaveDisplayValue(
+      '2',
+    );
   });
 
   it('moves a flight to the other leg', async () => {

@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -21,12 +21,8 @@ import { FlightWarnings } from './FlightWarnings';
 import { LegEditor } from './LegEditor';
 import { PasteItineraryForm } from './PasteItineraryForm';
 import { SegmentForm } from './SegmentForm';
-import { getRequestedLegs, replaceLegs, sortByLeg } from './segments';
-import {
-  getNextSegmentValues,
-  toSegmentValues,
-  type SegmentValues,
-} from './segmentValues';
+import { getRequestedLegs, replaceLegs } from './segments';
+import { useSegmentEditing } from './useSegmentEditing';
 import { useSegmentErrors } from './useSegmentErrors';
 
 export function FlightsSection({
@@ -43,28 +39,12 @@ export function FlightsSection({
   const segmentErrors = useSegmentErrors(segments, preview.error);
   const requestedLegs = getRequestedLegs(detail);
   const pasteSheet = useSheet();
-  const segmentSheet = useSheet();
-  // A new segment has the index after the last.
-  const [editedSegment, setEditedSegment] = useState<{
-    index: number;
-    values: SegmentValues;
-  }>();
-
-  function editSegment(index: number, values: SegmentValues): void {
-    setEditedSegment({ index, values });
-    segmentSheet.open();
-  }
-
-  function spliceSegment(index: number, replacements: SegmentInput[]): void {
-    field.onChange(
-      sortByLeg([
-        ...segments.slice(0, index),
-        ...replacements,
-        ...segments.slice(index + 1),
-      ]),
-    );
-    segmentSheet.close();
-  }
+  const {
+    sheet: segmentSheet,
+    editedSegment,
+    addSegment,
+    editSegment,
+  } = useSegmentEditing(segments, field.onChange);
 
   function applyPastedSegments(pastedSegments: SegmentInput[]): void {
     field.onChange(replaceLegs(segments, pastedSegments));
@@ -92,15 +72,8 @@ export function FlightsSection({
               segments={segments}
               segmentErrors={segmentErrors}
               preview={preview.currentData}
-              onEdit={(index, segment) =>
-                editSegment(index, toSegmentValues(segment))
-              }
-              onAdd={() =>
-                editSegment(
-                  segments.length,
-                  getNextSegmentValues(requestedLeg, segments),
-                )
-              }
+              onEdit={editSegment}
+              onAdd={() => addSegment(requestedLeg)}
             />
           </Fragment>
         ))}
@@ -127,15 +100,9 @@ export function FlightsSection({
       >
         {editedSegment && (
           <SegmentForm
-            initialValues={editedSegment.values}
+            {...editedSegment}
             requestedLegs={requestedLegs}
             error={segmentErrors[editedSegment.index]}
-            onSave={segment => spliceSegment(editedSegment.index, [segment])}
-            onRemove={
-              editedSegment.index < segments.length
-                ? () => spliceSegment(editedSegment.index, [])
-                : undefined
-            }
           />
         )}
       </Sheet>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,6 +33,7 @@ interface SegmentFormProps {
   error?: string;
   onSave: (segment: SegmentInput) => void;
   onRemove?: () => void;
+  onChange?: (values: SegmentValues) => void;
 }
 
 export function SegmentForm({
@@ -41,17 +42,28 @@ export function SegmentForm({
   error,
   onSave,
   onRemove,
+  onChange,
 }: SegmentFormProps): ReactElement {
   const { t } = useTranslation(['offerEditor', 'trip']);
   const { getFieldMessage } = useErrorMessages();
-  const { control, formState, handleSubmit, setValue, watch } = useForm({
-    defaultValues: initialValues,
-    resolver: zodResolver(createSegmentSchema(getFieldMessage)),
-    shouldFocusError: false,
-  });
+  const { control, formState, handleSubmit, setValue, subscribe, watch } =
+    useForm({
+      defaultValues: initialValues,
+      resolver: zodResolver(createSegmentSchema(getFieldMessage)),
+      shouldFocusError: false,
+    });
   const values = watch();
   const requestedDate =
     requestedLegs.find(leg => leg.direction === values.leg)?.date ?? '';
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: state => onChange?.(state.values),
+      }),
+    [onChange, subscribe],
+  );
 
   function getFieldProps(name: Exclude<keyof SegmentValues, 'leg'>) {
     const options = { shouldValidate: formState.isSubmitted };
