@@ -16,7 +16,7 @@ interface AgencyCardProps {
 /** An agency in a reviewer's list. */
 export function AgencyCard({ agency, onPress }: AgencyCardProps): ReactElement {
   const { t } = useTranslation('reviewer');
-  const { formatDate, joinFacts } = useFormatters();
+  const { formatDate } = useFormatters();
 
   return (
     <Card onPress={onPress}>
@@ -24,12 +24,13 @@ export function AgencyCard({ agency, onPress }: AgencyCardProps): ReactElement {
         <AgencyAvatar agencyId={agency.id} name={agency.legalName} />
         <View style={styles.texts}>
           <Text variant="headline" numberOfLines={2}>
-            {agency.legalName}
+            {isolateText(agency.legalName)}
+          </Text>
+          <Text variant="footnote" weight="medium" numberOfLines={1}>
+            {isolateText(agency.licenceNumber)}
           </Text>
           <Text variant="footnote" color="textMuted" numberOfLines={2}>
-            {joinFacts(
-              [agency.licenceNumber, agency.authority].map(isolateText),
-            )}
+            {isolateText(agency.authority)}
           </Text>
         </View>
         <Icon name="chevron-right" color="textMuted" />

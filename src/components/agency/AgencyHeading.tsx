@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isolateText } from '../../libs/format';
 import { spacing } from '../../libs/theme';
 import type { Agency } from '../../types/api.generated';
 import { AgencyAvatar } from '../offers';
@@ -16,7 +17,7 @@ export function AgencyHeading({ agency }: AgencyHeadingProps): ReactElement {
       <AgencyAvatar agencyId={agency.id} name={agency.legalName} isLarge />
       <View style={styles.texts}>
         <Text role="heading" variant="display">
-          {agency.legalName}
+          {isolateText(agency.legalName)}
         </Text>
         <AgencyStatusBadge status={agency.status} />
       </View>

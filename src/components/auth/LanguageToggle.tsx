@@ -48,6 +48,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.onImageMuted,
     borderRadius: radius.pill,
+    backgroundColor: colors.imageOverlay,
   },
   en: { fontFamily: fontFamilies.latin.medium, lineHeight: 20 },
   ar: { fontFamily: fontFamilies.arabic.medium, lineHeight: 24 },

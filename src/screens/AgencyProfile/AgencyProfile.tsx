@@ -48,7 +48,11 @@ export function AgencyProfileScreen({
               <StatisticTile
                 icon="ticket-confirmation-outline"
                 label={t('profile.ticketedBookings')}
-                value={formatNumber(profile.ticketedBookingCount)}
+                value={
+                  profile.ticketedBookingCount > 0
+                    ? formatNumber(profile.ticketedBookingCount)
+                    : t('profile.noBookings')
+                }
               />
               <StatisticTile
                 icon="calendar-check-outline"
