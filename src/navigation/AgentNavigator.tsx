@@ -10,10 +10,13 @@ import { BookingScreen } from '../screens/Booking/Booking';
 import { BookingsScreen } from '../screens/Bookings/Bookings';
 import { accountScreens } from './accountScreens';
 import { renderNotificationLayout } from './notifications/NotificationLayout';
+import { useOpenAppLink } from './notifications/useAppLinks';
 import { Stack, stackOptions } from './Stack';
 import { Tab, TabNavigator } from './TabNavigator';
 
 export function AgentNavigator(): ReactElement {
+  useOpenAppLink();
+
   return (
     <Stack.Navigator
       screenOptions={stackOptions}

@@ -14,10 +14,13 @@ import { CorrectPassportScreen } from '../screens/CorrectPassport/CorrectPasspor
 import { SelectOfferScreen } from '../screens/SelectOffer/SelectOffer';
 import { accountScreens } from './accountScreens';
 import { renderNotificationLayout } from './notifications/NotificationLayout';
+import { useOpenAppLink } from './notifications/useAppLinks';
 import { Stack, stackOptions } from './Stack';
 import { Tab, TabNavigator } from './TabNavigator';
 
 export function TravellerNavigator(): ReactElement {
+  useOpenAppLink();
+
   return (
     <Stack.Navigator
       screenOptions={stackOptions}

@@ -7,12 +7,7 @@ import { NotificationBanner } from '../../components/notifications';
 import { useMarkNotificationsReadMutation } from '../../store/api/notifications.api';
 import type { Notification } from '../../types/api.generated';
 import { getShownResourceId, isShownByRoute } from './focusedRoute';
-import {
-  createOpenAction,
-  getNotificationRoute,
-  type TargetRoute,
-} from './targetRoute';
-import { useOpenAppLink } from './useAppLinks';
+import { createOpenAction, getNotificationRoute } from './targetRoute';
 import { usePushMessages } from './usePushMessages';
 import { useUnreadSync } from './useUnreadSync';
 
@@ -22,7 +17,7 @@ interface LayoutProps {
   children: ReactNode;
 }
 
-/** The `layout` of a stack whose user receives notifications and links. */
+/** The `layout` of a stack whose user receives notifications. */
 export function renderNotificationLayout(props: LayoutProps): ReactElement {
   return <NotificationLayout {...props} />;
 }
@@ -40,17 +35,12 @@ function NotificationLayout({
     setBanner(null); // The user reached its screen without pressing it.
   }
 
-  function openRoute(route: TargetRoute): void {
-    navigation.dispatch(createOpenAction(route));
-  }
-
   function openNotification(notification: Notification): void {
     setBanner(null);
     void markRead({ resourceId: notification.id });
-    openRoute(getNotificationRoute(notification));
+    navigation.dispatch(createOpenAction(getNotificationRoute(notification)));
   }
 
-  useOpenAppLink(openRoute);
   useUnreadSync(getShownResourceId(focusedRoute));
   usePushMessages(notification => {
     if (!isShownByRoute(notification, focusedRoute)) {

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useDependencies } from '../../services/dependencies';
 import { appLinkHandled, appLinkReceived } from '../../store/appLink.slice';
 import {
@@ -6,7 +7,7 @@ import {
   useAppSelector,
   useCurrentUser,
 } from '../../store/hooks';
-import { parseAppLink, type TargetRoute } from './targetRoute';
+import { createOpenAction, parseAppLink } from './targetRoute';
 
 /** Stores each incoming link, whether or not a user is signed in. */
 export function useReceiveAppLinks(): void {
@@ -21,12 +22,15 @@ export function useReceiveAppLinks(): void {
   }, [appLinks, dispatch]);
 }
 
-/** Calls `onOpen` once for the stored link, if the signed-in user has a screen for it. */
-export function useOpenAppLink(onOpen: (route: TargetRoute) => void): void {
+/**
+ * Opens the stored link once, if the signed-in user has a screen for it. Call it above
+ * the navigator: a mounting navigator overwrites what its children's effects dispatch.
+ */
+export function useOpenAppLink(): void {
   const dispatch = useAppDispatch();
   const { role } = useCurrentUser();
   const pendingUrl = useAppSelector(state => state.appLink.pendingUrl);
-  const openRoute = useEffectEvent(onOpen);
+  const navigation = useNavigation();
 
   useEffect(() => {
     if (!pendingUrl) {
@@ -35,7 +39,7 @@ export function useOpenAppLink(onOpen: (route: TargetRoute) => void): void {
     dispatch(appLinkHandled());
     const route = parseAppLink(pendingUrl, role);
     if (route) {
-      openRoute(route);
+      navigation.dispatch(createOpenAction(route));
     }
-  }, [dispatch, pendingUrl, role]);
+  }, [dispatch, navigation, pendingUrl, role]);
 }
