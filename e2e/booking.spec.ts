@@ -12,10 +12,9 @@ import {
   test,
 } from './support';
 import { fillPassports, openPassportForm } from './support/selection';
+import { clickButton, clickTab } from './support/controls';
 import {
   attachTicket,
-  clickButton,
-  clickTab,
   getStatusTimeline,
   sendMessage,
 } from './support/workspace';
@@ -118,4 +117,25 @@ test('both parties see concurrent messages once, in the same order', async ({
   await expect(agentPage.getByText(messageText)).toHaveText(
     await page.getByText(messageText).allTextContents(),
   );
+});
+
+test('scrolling up a long chat loads its first message', async ({
+  openApp,
+}) => {
+  const traveller = await createTraveller();
+  const agent = await createVerifiedAgency();
+  const booking = await createBooking(traveller, agent);
+  for (let sequence = 1; sequence <= 60; sequence++) {
+    await sendMessage(agent, booking, `Text ${sequence}`);
+  }
+  const page = await openApp(traveller);
+  await page.goto(`/#safarsouq://chats/${booking.id}`);
+  await page.getByText('Text 60').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -1000);
+    await expect(page.getByText('Text 1', { exact: true })).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
 });

@@ -13,7 +13,8 @@ import {
   type TestUser,
 } from './support';
 import { fillPassports, openPassportForm } from './support/selection';
-import { clickButton, clickTab, getStatusTimeline } from './support/workspace';
+import { clickButton, clickTab } from './support/controls';
+import { getStatusTimeline } from './support/workspace';
 
 /** No other test posts this route and cabin, so the pool holds only this test's members. */
 const POOL_TRIP = {
@@ -45,6 +46,7 @@ test('pool members select different offers, and each agency sees only its own pa
   openApp,
   t,
 }) => {
+  test.slow(); // It opens five browser contexts.
   const layla = await createPoolMember('Layla Haddad');
   const sami = await createPoolMember('Sami Haddad');
   const noor = await createPoolMember('Noor Aziz');

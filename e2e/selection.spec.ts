@@ -9,12 +9,8 @@ import {
   test,
 } from './support';
 import { fillPassports, openPassportForm } from './support/selection';
-import {
-  clickButton,
-  clickTab,
-  getStatusTimeline,
-  openBooking,
-} from './support/workspace';
+import { clickButton, clickTab } from './support/controls';
+import { getStatusTimeline, openBooking } from './support/workspace';
 
 async function createTwoOffers() {
   const traveller = await createTraveller();

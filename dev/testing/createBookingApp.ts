@@ -1,8 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { StackRoutes } from '../../src/navigation/routes';
 import type { Booking, Message, User } from '../../src/types/api.generated';
 import { createTestApp, type TestApp } from './createTestApp';
-import type { RecordedCall, Route } from './fakeApiServer';
 import { buildBooking, buildPassportRecord } from './fixtures/bookings';
 import { buildPage } from './fixtures/market';
 
@@ -48,23 +47,4 @@ export async function createBookingApp(
       sockets.replayEvent({ type: 'chat.message', ...EVENT_TARGET });
     },
   };
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function waitForCalls<R extends Route>(
-  { api }: TestApp,
-  route: R,
-  callCount = 1,
-): Promise<RecordedCall<R>[]> {
-  await waitFor(() => expect(api.getCalls(route)).toHaveLength(callCount));
-  return api.getCalls(route);
-}
-
-/** Returns a function that gives everything written to storage since this call. */
-export function recordStorageWrites({ dependencies }: TestApp): () => string {
-  const setItem = jest.spyOn(dependencies.storage, 'setItem');
-  return () => setItem.mock.calls.flat().join('\n');
 }

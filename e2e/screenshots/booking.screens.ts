@@ -13,10 +13,9 @@ import {
   updateAgencyStatus,
   type TestUser,
 } from '../support';
+import { clickButton, clickTab } from '../support/controls';
 import {
   attachTicket,
-  clickButton,
-  clickTab,
   getStatusTimeline,
   openBooking,
   sendMessage,

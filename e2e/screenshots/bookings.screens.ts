@@ -11,9 +11,8 @@ import {
   submitOffer,
   test,
 } from '../support';
+import { clickButton, clickTab } from '../support/controls';
 import {
-  clickButton,
-  clickTab,
   sendMessage,
   updateBookingStatus,
   updatePaymentInstructions,

@@ -12,7 +12,7 @@ import {
   TWO_ADULT_PASSPORTS,
 } from '../support';
 import { fillPassport, openPassportForm } from '../support/selection';
-import { clickButton } from '../support/workspace';
+import { clickButton } from '../support/controls';
 
 test('Select an offer', async ({ openApp, t }) => {
   const traveller = await createTraveller();

@@ -6,7 +6,7 @@ import type {
   TripRequest,
 } from '../../src/types/api.generated';
 import { TWO_ADULT_PASSPORTS } from './bookings';
-import { clickButton } from './workspace';
+import { clickButton } from './controls';
 
 type Translate = i18n['t'];
 
@@ -14,25 +14,17 @@ export async function openPassportForm(
   page: Page,
   t: Translate,
   tripRequest: TripRequest,
-  offer: Offer,
-): Promise<void> {
-  await page.goto(`/#safarsouq://requests/${tripRequest.id}`);
-  await chooseOffer(page, t, offer);
-}
-
-/** Goes from the request's offer list to the passport form. */
-export async function chooseOffer(
-  page: Page,
-  t: Translate,
   { agencyName }: Offer,
 ): Promise<void> {
+  await page.goto(`/#safarsouq://requests/${tripRequest.id}`);
+
   await page
     .getByRole('button', { name: new RegExp(`^${agencyName}`) })
     .click();
   await clickButton(page, t('offers:select'));
 }
 
-export async function pickDate(
+async function pickDate(
   page: Page,
   label: string,
   date: string,

@@ -5,16 +5,10 @@ import type {
   BookingStatus,
   BookingStatusInput,
 } from '../../src/types/api.generated';
+import { clickButton } from './controls';
 import { buildPdfFile, buildUploadForm, type TestFile } from './files';
+import { pickDocument } from './onboarding';
 import type { TestUser } from './users';
-
-export async function clickButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function clickTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
-}
 
 export function getStatusTimeline(
   page: Page,
@@ -38,9 +32,7 @@ export async function attachTicket(
   file: TestFile,
 ): Promise<void> {
   await clickButton(page, t('bookings:tickets.upload.agent'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, t('components:fileSource.pickDocument'));
-  await (await fileChooser).setFiles(file);
+  await pickDocument(page, t, file);
 }
 
 export async function updateBookingStatus(

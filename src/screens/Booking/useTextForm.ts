@@ -3,9 +3,8 @@ import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useErrorMessages } from '../../libs/errors';
+import { MAX_LONG_TEXT_LENGTH } from '../../libs/forms';
 import { useDraft } from '../../store/hooks';
-
-const MAX_TEXT_LENGTH = 4000;
 
 export interface TextValues {
   text: string;
@@ -26,7 +25,10 @@ export function useTextForm(draftKey: string, savedText = ''): TextForm {
       .string()
       .trim()
       .min(1, getFieldMessage('required'))
-      .max(MAX_TEXT_LENGTH, getFieldMessage('too_long', MAX_TEXT_LENGTH)),
+      .max(
+        MAX_LONG_TEXT_LENGTH,
+        getFieldMessage('too_long', MAX_LONG_TEXT_LENGTH),
+      ),
   });
   const form = useForm({
     defaultValues: initialDraft ?? { text: savedText },

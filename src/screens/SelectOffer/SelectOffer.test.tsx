@@ -3,11 +3,11 @@ import {
   cedarOffer,
   createAppWithOffers,
 } from '../../../dev/testing/createAppWithOffers';
+import { pressButton } from '../../../dev/testing/pressButton';
 import {
-  pressButton,
   recordStorageWrites,
   waitForCalls,
-} from '../../../dev/testing/createBookingApp';
+} from '../../../dev/testing/recordings';
 import {
   buildBooking,
   buildPassport,

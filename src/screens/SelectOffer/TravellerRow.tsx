@@ -31,7 +31,9 @@ export function TravellerRow({
         title={name}
         description={joinFacts([
           formatDate(values.birthDate),
-          isolateLtr(maskPassportNumber(values.number)),
+          t('confirmation.passportNumber', {
+            number: isolateLtr(maskPassportNumber(values.number)),
+          }),
         ])}
         end={
           <IconButton

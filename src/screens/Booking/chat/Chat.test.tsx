@@ -1,9 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  createBookingApp,
-  pressButton,
-  waitForCalls,
-} from '../../../../dev/testing/createBookingApp';
+import { createBookingApp } from '../../../../dev/testing/createBookingApp';
+import { pressButton } from '../../../../dev/testing/pressButton';
+import { waitForCalls } from '../../../../dev/testing/recordings';
 import { buildMessage } from '../../../../dev/testing/fixtures/bookings';
 import { buildPage } from '../../../../dev/testing/fixtures/market';
 import type { Booking, Message } from '../../../types/api.generated';
@@ -43,6 +41,18 @@ describe('reading a chat', () => {
     const app = await openChat();
 
     app.publishMessages([buildMessage(1)]);
+
+    expect(await screen.findByText('Text 1')).toBeOnTheScreen();
+  });
+
+  it('shows a message that was missed while the socket was down', async () => {
+    const app = await openChat();
+    await waitFor(() =>
+      expect(app.sockets.getSubscribedRooms()).toContain('booking:booking-1'),
+    );
+    app.sockets.closeConnections();
+
+    app.api.setResponse(LIST_ROUTE, buildPage([buildMessage(1)]));
 
     expect(await screen.findByText('Text 1')).toBeOnTheScreen();
   });

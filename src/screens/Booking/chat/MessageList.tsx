@@ -61,6 +61,8 @@ export function MessageList({
         />
       )}
       initialNumToRender={20}
+      // On Android, clipping disables text selection in the rows.
+      removeClippedSubviews={false}
       onEndReached={requestOlderMessages}
       maintainVisibleContentPosition={VISIBLE_POSITION}
       keyboardDismissMode="on-drag"

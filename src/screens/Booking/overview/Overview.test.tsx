@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  createBookingApp,
-  pressButton,
-  waitForCalls,
-} from '../../../../dev/testing/createBookingApp';
+import { createBookingApp } from '../../../../dev/testing/createBookingApp';
+import { pressButton } from '../../../../dev/testing/pressButton';
+import { waitForCalls } from '../../../../dev/testing/recordings';
 import {
   buildBooking,
   buildTimelineEntry,
