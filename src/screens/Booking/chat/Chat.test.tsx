@@ -101,7 +101,7 @@ describe('reading a chat', () => {
   it('has no composer after the other party is deleted', async () => {
     await openChat([buildMessage(1)], { agencyName: '', allowedActions: [] });
 
-    expect(screen.getByText(/This chat is closed/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Chat closed/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
   });
 });
