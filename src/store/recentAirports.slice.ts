@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { allDraftsDiscarded } from './drafts.slice';
 import { signedIn } from './session.slice';
 
 const MAX_RECENT_AIRPORTS = 5;
@@ -23,9 +24,11 @@ export const recentAirportsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(signedIn, (state, { payload: user }) =>
-      state.ownerId === user.id ? state : { ownerId: user.id, codes: [] },
-    ),
+    builder
+      .addCase(allDraftsDiscarded, () => initialState)
+      .addCase(signedIn, (state, { payload: user }) =>
+        state.ownerId === user.id ? state : { ownerId: user.id, codes: [] },
+      ),
 });
 
 export const { airportChosen } = recentAirportsSlice.actions;

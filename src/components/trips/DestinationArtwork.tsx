@@ -14,6 +14,9 @@ import { createStyles } from '../../libs/theme';
 import { getScene } from './destinationScenes';
 import { Scrim } from './Scrim';
 
+/** Trims the ground of the 390 × 240 scenes, so that a low card keeps their peaks and spires. */
+const SCENE_VIEW_BOX = '0 0 390 220';
+
 const SCENE_IMAGES = {
   coast: Coast,
   desert: Desert,
@@ -45,6 +48,7 @@ const Background = memo(function SceneBackground({
       <SceneImage
         width="100%"
         height="100%"
+        viewBox={SCENE_VIEW_BOX}
         preserveAspectRatio="xMaxYMax slice"
       />
       {hasScrim && <Scrim />}

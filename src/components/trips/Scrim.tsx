@@ -33,14 +33,14 @@ export function Scrim(): ReactElement {
         </LinearGradient>
         <LinearGradient id={bottomGradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop
-            offset={0.55}
+            offset={0.45}
             stopColor={colors.imageBackground}
             stopOpacity={0}
           />
           <Stop
             offset={1}
             stopColor={colors.imageBackground}
-            stopOpacity={0.6}
+            stopOpacity={0.7}
           />
         </LinearGradient>
       </Defs>

@@ -39,7 +39,6 @@ export { SearchField } from './form/SearchField';
 export { StepProgress } from './form/StepProgress';
 export { StepTitle } from './form/StepTitle';
 export { TextField } from './form/TextField';
-export type { TextFieldProps } from './form/TextField';
 export { TextInput } from './form/TextInput';
 export { Card } from './layout/Card';
 export { Divider } from './layout/Divider';

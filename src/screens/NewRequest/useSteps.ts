@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { TripValues } from '../../components/tripForm/tripValues';
@@ -42,7 +43,7 @@ export function useSteps(
     }
   }
 
-  useAndroidBack(stepIndex > 0, goToPreviousStep);
+  useAndroidBack(useIsFocused() && stepIndex > 0, goToPreviousStep);
 
   return {
     step,

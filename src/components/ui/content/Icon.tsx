@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../../../libs/i18n';
-import { useTheme } from '../../../libs/theme';
-import type { ColorName } from '../../../libs/theme';
+import { getTextStyle, useTheme } from '../../../libs/theme';
+import type { ColorName, TextVariant } from '../../../libs/theme';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -30,6 +30,8 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** Takes the line height of this text variant, to align with the first line of a paragraph. */
+  alignWith?: TextVariant;
 }
 
 /** A decorative icon: screen readers skip it, so its control or row carries the label. */
@@ -37,9 +39,12 @@ export function Icon({
   name,
   size = 24,
   color = 'text',
+  alignWith,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   const { isRtl } = useLocale();
+  const lineHeight =
+    alignWith && getTextStyle(isRtl ? 'arabic' : 'latin', alignWith).lineHeight;
 
   return (
     <MaterialDesignIcons
@@ -47,7 +52,10 @@ export function Icon({
       name={name}
       size={size}
       color={colors[color]}
-      style={isRtl && DIRECTIONAL_ICONS.has(name) && styles.mirrored}
+      style={[
+        { lineHeight },
+        isRtl && DIRECTIONAL_ICONS.has(name) && styles.mirrored,
+      ]}
     />
   );
 }

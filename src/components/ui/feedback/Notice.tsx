@@ -42,7 +42,7 @@ export function Notice({
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={20} color={foreground} />
+      <Icon name={icon} size={20} color={foreground} alignWith="subhead" />
       <View style={styles.content}>
         <View
           accessible

@@ -36,7 +36,12 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
       aria-live="polite"
       style={styles.row}
     >
-      <Icon name="alert-circle-outline" size={16} color="danger" />
+      <Icon
+        name="alert-circle-outline"
+        size={16}
+        color="danger"
+        alignWith="footnote"
+      />
       <Text
         variant="footnote"
         weight="medium"
@@ -52,7 +57,7 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },

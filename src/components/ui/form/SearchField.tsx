@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createStyles, radius, spacing } from '../../../libs/theme';
 import { Icon } from '../content/Icon';
 import { IconButton } from '../controls/IconButton';
-import { TextInput } from './TextInput';
+import { TextInput, type TextInputProps } from './TextInput';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -14,14 +14,14 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  autoFocus?: boolean;
+  ref?: TextInputProps['ref'];
 }
 
 export function SearchField({
   label,
   value,
   onChangeText,
-  autoFocus,
+  ref,
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('components');
@@ -36,7 +36,7 @@ export function SearchField({
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
-        autoFocus={autoFocus}
+        ref={ref}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

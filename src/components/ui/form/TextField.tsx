@@ -57,6 +57,14 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
+  // As in an empty PickerField, the label fills the box until there is something else to show.
+  const showsOnlyLabel = !(
+    isFocused ||
+    inputProps.value ||
+    inputProps.placeholder ||
+    inputProps.multiline
+  );
+
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
 
@@ -74,7 +82,11 @@ export function TextField({
       >
         {icon && <Icon name={icon} size={20} color="textMuted" />}
         <View style={fieldStyles.texts}>
-          <Text aria-hidden variant="footnote" color="textMuted">
+          <Text
+            aria-hidden
+            variant={showsOnlyLabel ? 'body' : 'footnote'}
+            color="textMuted"
+          >
             {label}
           </Text>
           <TextInput
@@ -82,7 +94,11 @@ export function TextField({
             aria-label={label}
             accessibilityHint={error ?? hint}
             secureTextEntry={isPassword && !isRevealed}
-            style={[inputProps.multiline && styles.multiline, inputStyle]}
+            style={[
+              inputProps.multiline && styles.multiline,
+              showsOnlyLabel && StyleSheet.absoluteFill,
+              inputStyle,
+            ]}
             onFocus={event => {
               setIsFocused(true);
               onFocus?.(event);
@@ -117,6 +133,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 76, maxHeight: 200, textAlignVertical: 'top' },
+  multiline: { minHeight: 60, maxHeight: 200, textAlignVertical: 'top' },
   revealButton: { marginEnd: -spacing.sm },
 });

@@ -5,6 +5,7 @@ import type { BaseSheetProps } from './SheetModal';
 import { SheetHeader } from './SheetParts';
 
 interface FullSheetProps extends BaseSheetProps {
+  onOpened?: () => void;
   children: ReactNode;
 }
 

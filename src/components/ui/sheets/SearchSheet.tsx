@@ -1,7 +1,7 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useRef, useState } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../../libs/theme';
@@ -39,9 +39,18 @@ export function SearchSheet({
   onChange,
   ...searchProps
 }: BaseSheetProps & SearchProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+
   return (
-    <FullSheet isOpen={isOpen} onClose={onClose} title={title}>
+    <FullSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={title}
+      onOpened={() => inputRef.current?.focus()}
+    >
+      {' '}
       <SearchContent
+        inputRef={inputRef}
         {...searchProps}
         onChange={value => {
           onClose();
@@ -58,7 +67,8 @@ function SearchContent({
   emptyMessage,
   value,
   onChange,
-}: SearchProps): ReactElement {
+  inputRef,
+}: SearchProps & { inputRef: Ref<TextInput> }): ReactElement {
   const { t } = useTranslation('components');
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
@@ -73,7 +83,7 @@ function SearchContent({
           label={searchLabel}
           value={query}
           onChangeText={setQuery}
-          autoFocus
+          ref={inputRef}
         />
       </View>
       <SectionList

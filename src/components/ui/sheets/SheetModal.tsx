@@ -23,6 +23,8 @@ export interface BaseSheetProps {
 
 interface SheetModalProps extends BaseSheetProps {
   isFullHeight?: boolean;
+  /** Called when the sheet has finished sliding in. */
+  onOpened?: () => void;
   children: ReactNode;
 }
 
@@ -49,9 +51,12 @@ function PresentedModal({
   onClose,
   title,
   isFullHeight = false,
+  onOpened,
   children,
 }: SheetModalProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library measures its container with the first `topInset`, and ignores later changes.
+  const [topInset] = useState(insets.top + spacing.md);
   const isMotionReduced = useReducedMotion();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
@@ -82,7 +87,8 @@ function PresentedModal({
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
-      topInset={insets.top + spacing.md}
+      topInset={topInset}
+      onChange={index => index === 0 && onOpened?.()}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
       enableContentPanningGesture={!isFullHeight}
