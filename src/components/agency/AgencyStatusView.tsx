@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { isolateText, useFormatters } from '../../libs/format';
+import { useFormatters } from '../../libs/format';
 import { spacing } from '../../libs/theme';
 import { useGetCurrentUserQuery } from '../../store/api/account.api';
 import { useCurrentUser } from '../../store/hooks';
