@@ -43,6 +43,8 @@ CREATE TABLE agencies (
     id              uuid PRIMARY KEY,
     legal_name      text NOT NULL,
     licence_number  text NOT NULL,
+    -- licence_key is equal for "dtcm 1234", "DTCM-1234" and "DTCM/١٢٣٤".
+    licence_key     text NOT NULL GENERATED ALWAYS AS (upper(translate(licence_number, '٠١٢٣٤٥٦٧٨٩ -/.', '0123456789'))) STORED,
     authority       text NOT NULL,
     licence_file_id uuid REFERENCES stored_files ON DELETE SET NULL,
     status          text NOT NULL CHECK (status IN ('pending', 'verified', 'rejected', 'suspended')),
@@ -54,6 +56,8 @@ CREATE TABLE agencies (
 );
 
 CREATE INDEX agencies_status_idx ON agencies (status, submitted_at, id);
+CREATE INDEX agencies_submitted_at_idx ON agencies (submitted_at, id);
+CREATE INDEX agencies_licence_key_idx ON agencies (licence_key);
 CREATE INDEX agencies_licence_file_id_idx ON agencies (licence_file_id);
 
 ALTER TABLE users ADD FOREIGN KEY (agency_id) REFERENCES agencies;

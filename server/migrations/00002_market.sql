@@ -58,6 +58,9 @@ CREATE INDEX trip_requests_open_idx ON trip_requests (window_ends_at, id) WHERE 
 CREATE INDEX trip_requests_open_origin_idx ON trip_requests (origin, window_ends_at, id) WHERE status = 'open';
 CREATE INDEX trip_requests_open_destination_idx ON trip_requests (destination, window_ends_at, id)
     WHERE status = 'open';
+CREATE INDEX trip_requests_open_route_idx ON trip_requests (origin, destination, window_ends_at, id)
+    WHERE status = 'open';
+CREATE INDEX trip_requests_open_cabin_idx ON trip_requests (cabin, window_ends_at, id) WHERE status = 'open';
 CREATE INDEX trip_requests_closed_idx ON trip_requests (window_ends_at) WHERE status = 'closed';
 CREATE INDEX trip_requests_unreminded_idx ON trip_requests (window_ends_at)
     WHERE status = 'closed' AND reminded_at IS NULL;

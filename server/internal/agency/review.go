@@ -13,9 +13,6 @@ import (
 	"safarsouq/server/internal/model"
 )
 
-// normalizeLicenceNumberSQL makes "dtcm 1234", "DTCM-1234" and "DTCM/١٢٣٤" equal.
-const normalizeLicenceNumberSQL = `upper(translate(%s, '٠١٢٣٤٥٦٧٨٩ -/.', '0123456789'))`
-
 // ListAgencies returns one page of agencies for a reviewer. Pending ones are a queue, oldest first;
 // any other list is newest first.
 func (s *Service) ListAgencies(ctx context.Context, actor model.Actor, params api.ListAgenciesParams) (api.AgencyPage, error) {
@@ -73,9 +70,8 @@ func (s *Service) GetAgencyReview(ctx context.Context, actor model.Actor, agency
 }
 
 func listDuplicates(db *gorm.DB, agency model.Agency) ([]api.Agency, error) {
-	hasSameNumber := fmt.Sprintf(normalizeLicenceNumberSQL+" = "+normalizeLicenceNumberSQL, "licence_number", "?")
 	var duplicates []model.Agency
-	err := selectVisibleAgencies(db).Where(hasSameNumber, agency.LicenceNumber).
+	err := selectVisibleAgencies(db).Where("licence_key = (SELECT licence_key FROM agencies WHERE id = ?)", agency.ID).
 		Where("agencies.id <> ?", agency.ID).Order("submitted_at").Find(&duplicates).Error
 	if err != nil {
 		return nil, fmt.Errorf("find duplicates of agency %s: %w", agency.ID, err)
