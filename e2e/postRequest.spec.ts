@@ -61,7 +61,7 @@ test('acceptance 2: a return before the departure blocks the form', async ({
   await expect(page.getByRole('alert')).toContainText(
     'The return date can’t be before the departure date.',
   );
-  await expect(page.getByText('Where and when')).toBeVisible();
+  await expect(page.getByText('Step 1. Where and when')).toBeVisible();
 });
 
 test('acceptance 10: switching to Arabic mirrors and translates the form, and keeps its draft', async ({
