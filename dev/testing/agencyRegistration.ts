@@ -3,8 +3,7 @@ import type { PickedFile } from '../../src/services/filePicker.service';
 import { createTestApp, type TestApp } from './createTestApp';
 import { buildLicenceFile } from './fixtures/review';
 import { buildAgent } from './fixtures/users';
-import { fillField } from './forms';
-import { pressButton } from './userActions';
+import { fillField, pressButton } from './userActions';
 
 /** Starts a new agent's registration and completes its first step. */
 export async function launchLicenceStep(): Promise<TestApp> {

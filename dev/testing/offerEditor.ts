@@ -8,6 +8,7 @@ import { createTestApp, type TestApp } from './createTestApp';
 import { buildOffer, buildPage } from './fixtures/market';
 import { buildMarketItemDetail } from './fixtures/marketItems';
 import { buildAgent } from './fixtures/users';
+import { pressButton } from './userActions';
 
 /** The flights of `buildOffer`. */
 export const ITINERARY_TEXT = [
@@ -28,10 +29,6 @@ export async function launchOfferEditor(
   await app.launch('OfferEditor', { marketItemId: detail.item.id });
   await screen.findByLabelText('LHR to DXB');
   return app;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function pasteItinerary(text: string): Promise<void> {

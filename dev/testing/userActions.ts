@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+/** Waits until the button is shown and enabled. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export async function chooseOption(name: string | RegExp): Promise<void> {

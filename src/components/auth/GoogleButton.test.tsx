@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, waitForCall } from '../../../dev/testing/forms';
-import { pressButton } from '../../../dev/testing/userActions';
+import { waitForCall } from '../../../dev/testing/recordings';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 import {
   GOOGLE_CREDENTIAL,
   launchSignIn,

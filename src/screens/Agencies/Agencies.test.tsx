@@ -6,8 +6,12 @@ import {
   buildReviewer,
 } from '../../../dev/testing/fixtures/review';
 import { buildAgency } from '../../../dev/testing/fixtures/users';
-import { fillField, waitForCall } from '../../../dev/testing/forms';
-import { pressButton, selectTab } from '../../../dev/testing/userActions';
+import { waitForCall } from '../../../dev/testing/recordings';
+import {
+  fillField,
+  pressButton,
+  selectTab,
+} from '../../../dev/testing/userActions';
 import type { Agency } from '../../types/api.generated';
 
 async function launchAgencies(agencies: Agency[] = []) {

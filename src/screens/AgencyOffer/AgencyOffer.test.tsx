@@ -6,7 +6,7 @@ import {
   buildMarketItem,
 } from '../../../dev/testing/fixtures/marketItems';
 import { buildAgent } from '../../../dev/testing/fixtures/users';
-import { pressButton } from '../../../dev/testing/offerEditor';
+import { pressButton } from '../../../dev/testing/userActions';
 import type { AgencyOffer } from '../../types/api.generated';
 
 async function launchAgencyOffer(overrides?: Partial<AgencyOffer>) {

@@ -5,8 +5,8 @@ import {
 } from '../../../dev/testing/agencyRegistration';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { buildAgency, buildAgent } from '../../../dev/testing/fixtures/users';
-import { fillField, waitForCall } from '../../../dev/testing/forms';
-import { pressButton } from '../../../dev/testing/userActions';
+import { waitForCall } from '../../../dev/testing/recordings';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 
 async function launchReviewStep() {
   const app = await launchLicenceStep();

@@ -6,7 +6,7 @@ import {
   pickLicence,
 } from '../../../dev/testing/agencyRegistration';
 import { buildLicenceFile } from '../../../dev/testing/fixtures/review';
-import { waitForCall } from '../../../dev/testing/forms';
+import { waitForCall } from '../../../dev/testing/recordings';
 import { pressButton } from '../../../dev/testing/userActions';
 import { PermissionDeniedError } from '../../services/filePicker.service';
 

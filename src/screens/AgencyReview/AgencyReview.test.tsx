@@ -6,8 +6,8 @@ import {
   buildReviewer,
 } from '../../../dev/testing/fixtures/review';
 import { buildAgency, TEST_NOW } from '../../../dev/testing/fixtures/users';
-import { fillField, waitForCall } from '../../../dev/testing/forms';
-import { pressButton } from '../../../dev/testing/userActions';
+import { waitForCall } from '../../../dev/testing/recordings';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 import type { AgencyReview } from '../../types/api.generated';
 
 const STATUS_ROUTE = 'PATCH /agencies/{id}/status';

@@ -8,7 +8,7 @@ import {
   buildPoolItem,
 } from '../../../dev/testing/fixtures/marketItems';
 import { buildAgency, buildAgent } from '../../../dev/testing/fixtures/users';
-import { pressButton } from '../../../dev/testing/offerEditor';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const cairoItem = buildMarketItem({ id: 'request-2', origin: 'CAI' });
 

@@ -8,9 +8,9 @@ import {
 import {
   fillOffer,
   launchOfferEditor,
-  pressButton,
   submitOffer,
 } from '../../../dev/testing/offerEditor';
+import { pressButton } from '../../../dev/testing/userActions';
 
 describe('OfferEditor for a private request', () => {
   it("shows the traveller's given name and note", async () => {

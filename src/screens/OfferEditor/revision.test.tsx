@@ -3,10 +3,8 @@ import {
   buildAgencyOffer,
   buildMarketItemDetail,
 } from '../../../dev/testing/fixtures/marketItems';
-import {
-  launchOfferEditor,
-  pressButton,
-} from '../../../dev/testing/offerEditor';
+import { launchOfferEditor } from '../../../dev/testing/offerEditor';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const { item, offer: liveOffer } = buildAgencyOffer();
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { buildTraveller } from '../../../dev/testing/fixtures/users';
-import { fillField, waitForCall } from '../../../dev/testing/forms';
-import { pressButton } from '../../../dev/testing/userActions';
+import { waitForCall } from '../../../dev/testing/recordings';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 
 async function launchProfileSetup() {
   const user = buildTraveller({

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, waitForCall } from '../../../dev/testing/forms';
-import { pressButton } from '../../../dev/testing/userActions';
+import { waitForCall } from '../../../dev/testing/recordings';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 import { launchSignIn } from '../../../dev/testing/onboarding';
 
 const RESET_ROUTE = 'POST /auth/reset-password';

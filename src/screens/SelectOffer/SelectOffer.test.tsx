@@ -3,11 +3,11 @@ import {
   cedarOffer,
   createAppWithOffers,
 } from '../../../dev/testing/createAppWithOffers';
-import { pressButton } from '../../../dev/testing/pressButton';
 import {
   recordStorageWrites,
   waitForCalls,
 } from '../../../dev/testing/recordings';
+import { pressButton } from '../../../dev/testing/userActions';
 import {
   buildBooking,
   buildPassport,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildTraveller } from '../../../dev/testing/fixtures/users';
-import { fillField, waitForCall } from '../../../dev/testing/forms';
-import { pressButton } from '../../../dev/testing/userActions';
+import { waitForCall } from '../../../dev/testing/recordings';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 import { createSession, launchSignIn } from '../../../dev/testing/onboarding';
 
 async function submitCredentials(email = 'layla@example.com') {

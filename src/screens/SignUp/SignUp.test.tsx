@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildTraveller } from '../../../dev/testing/fixtures/users';
-import { fillField, waitForCall } from '../../../dev/testing/forms';
-import { chooseOption, pressButton } from '../../../dev/testing/userActions';
+import { waitForCall } from '../../../dev/testing/recordings';
+import {
+  chooseOption,
+  fillField,
+  pressButton,
+} from '../../../dev/testing/userActions';
 import {
   createSession,
   GOOGLE_CREDENTIAL,

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { buildTraveller } from '../../../dev/testing/fixtures/users';
-import { fillField, waitForCall } from '../../../dev/testing/forms';
-import { pressButton } from '../../../dev/testing/userActions';
+import { waitForCall } from '../../../dev/testing/recordings';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
 
 const VERIFY_ROUTE = 'POST /auth/verify-email';
 const RESEND_ROUTE = 'POST /auth/verification-code';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createBookingApp } from '../../../../dev/testing/createBookingApp';
-import { pressButton } from '../../../../dev/testing/pressButton';
 import { waitForCalls } from '../../../../dev/testing/recordings';
+import { pressButton } from '../../../../dev/testing/userActions';
 import { buildMessage } from '../../../../dev/testing/fixtures/bookings';
 import { buildPage } from '../../../../dev/testing/fixtures/market';
 import type { Booking, Message } from '../../../types/api.generated';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createBookingApp } from '../../../../dev/testing/createBookingApp';
-import { pressButton } from '../../../../dev/testing/pressButton';
 import { waitForCalls } from '../../../../dev/testing/recordings';
+import { pressButton } from '../../../../dev/testing/userActions';
 import {
   buildBooking,
   buildTimelineEntry,

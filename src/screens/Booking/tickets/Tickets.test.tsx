@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createBookingApp } from '../../../../dev/testing/createBookingApp';
-import { pressButton } from '../../../../dev/testing/pressButton';
 import { waitForCalls } from '../../../../dev/testing/recordings';
+import { pressButton } from '../../../../dev/testing/userActions';
 import { buildAttachment } from '../../../../dev/testing/fixtures/bookings';
 import { buildAgent } from '../../../../dev/testing/fixtures/users';
 import { DownloadError } from '../../../services/fileCache.service';

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createBookingApp } from '../../../../dev/testing/createBookingApp';
-import { pressButton } from '../../../../dev/testing/pressButton';
 import {
   recordStorageWrites,
   waitForCalls,
 } from '../../../../dev/testing/recordings';
+import { pressButton } from '../../../../dev/testing/userActions';
 import {
   buildPassport,
   buildPassportRecord,

@@ -11,8 +11,8 @@ import {
   ITINERARY_TEXT,
   launchOfferEditor,
   pasteItinerary,
-  pressButton,
 } from '../../../../dev/testing/offerEditor';
+import { pressButton } from '../../../../dev/testing/userActions';
 
 async function pickTime(label: string, time: string) {
   await pressButton(label);

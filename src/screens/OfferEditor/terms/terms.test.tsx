@@ -7,9 +7,9 @@ import {
 import {
   fillOffer,
   launchOfferEditor,
-  pressButton,
   submitOffer,
 } from '../../../../dev/testing/offerEditor';
+import { pressButton } from '../../../../dev/testing/userActions';
 
 async function chooseCurrency(code: string) {
   await pressButton('Currency: GBP');
