@@ -26,7 +26,7 @@ export function TripRequestCard({
   tripRequest: TripRequest;
 }): ReactElement {
   const { t } = useTranslation(['requests', 'trip']);
-  const { formatCity, formatDateRange, formatParty, joinFacts } =
+  const { formatCity, formatDateRange, formatPartySize, joinFacts } =
     useFormatters();
   const navigation = useNavigation();
   const { id, destination } = tripRequest;
@@ -49,7 +49,7 @@ export function TripRequestCard({
         formatDateRange(tripRequest.departDate, tripRequest.returnDate),
         tripRequest.tripType === 'flights_hotel'
           ? t('trip:withHotel')
-          : formatParty(tripRequest),
+          : formatPartySize(tripRequest),
       ])}
       badges={
         <>

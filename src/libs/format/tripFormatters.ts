@@ -20,6 +20,8 @@ export interface TripFormatters {
   joinList(items: OptionalText[]): string;
   /** "2 adults, 2 children, 1 infant" */
   formatParty(party: Party): string;
+  /** "2 adults", or "5 travellers" when ages are mixed */
+  formatPartySize(party: Party): string;
   /** "12–19 Mar · 2 adults · Economy" */
   formatTripSummary(trip: TripFacts): string;
   /** "February · 6 members · 17 seats" */
@@ -60,6 +62,11 @@ export function createTripFormatters(
     joinList,
     formatParty,
     formatCity,
+    formatPartySize: ({ adults, children, infants }) =>
+      t(children + infants > 0 ? 'travellers' : 'adults', {
+        ns: 'trip',
+        count: adults + children + infants,
+      }),
     formatTripSummary: trip =>
       joinFacts([
         formatDateRange(trip.departDate, trip.returnDate),

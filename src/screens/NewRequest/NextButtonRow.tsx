@@ -17,10 +17,9 @@ export function NextButtonRow({
   hasSummary,
   onPress,
 }: NextButtonRowProps): ReactElement {
-  const { t } = useTranslation(['trip', 'common']);
-  const { formatDateRange, joinFacts } = useFormatters();
+  const { t } = useTranslation('common');
+  const { formatDateRange, formatPartySize, joinFacts } = useFormatters();
   const trip = useWatch({ compute: toTripRequestInput });
-  const travellerCount = trip.adults + trip.children + trip.infants;
 
   return (
     <View style={styles.row}>
@@ -30,15 +29,13 @@ export function NextButtonRow({
           <Text variant="footnote" color="textMuted">
             {joinFacts([
               formatDateRange(trip.departDate, trip.returnDate),
-              t(travellerCount === trip.adults ? 'adults' : 'travellers', {
-                count: travellerCount,
-              }),
+              formatPartySize(trip),
             ])}
           </Text>
         </View>
       )}
       <View style={styles.item}>
-        <Button label={t('common:next')} onPress={onPress} />
+        <Button label={t('next')} onPress={onPress} />
       </View>
     </View>
   );
