@@ -25,6 +25,16 @@ func lockAgencyForShare(tx *gorm.DB, agencyID uuid.UUID) (model.Agency, error) {
 	return takeByID[model.Agency](tx.Clauses(database.ForShare).Select("id, legal_name, status"), "agency", agencyID)
 }
 
+// lockVerifiedAgency checks the actor's agency again under its lock, in case a suspension has just committed.
+func lockVerifiedAgency(tx *gorm.DB, actor model.Actor) (model.Agency, error) {
+	agency, err := lockAgencyForShare(tx, actor.AgencyID)
+	if err != nil {
+		return agency, err
+	}
+	actor.AgencyStatus = agency.Status
+	return agency, actor.RequireVerifiedAgency()
+}
+
 // lockTripRequestWithPool locks the request's pool, if any, and then reads the request again under its lock.
 func lockTripRequestWithPool(tx *gorm.DB, tripRequest model.TripRequest) (model.TripRequest, error) {
 	if tripRequest.PoolID != nil {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"safarsouq/server/api"
@@ -12,9 +11,6 @@ import (
 	"safarsouq/server/internal/database"
 	"safarsouq/server/internal/model"
 )
-
-// maxOfferCount includes withdrawn offers, because a target's offers are listed as one page.
-const maxOfferCount = 200
 
 // SubmitOffer creates the offer of the actor's agency on a private request or a pool.
 func (s *Service) SubmitOffer(
@@ -67,48 +63,6 @@ func (s *Service) SubmitOffer(
 		return append(events, notificationEvents...), err
 	})
 	return response, err
-}
-
-// lockVerifiedAgency checks the actor's agency again under its lock, in case a suspension has just committed.
-func lockVerifiedAgency(tx *gorm.DB, actor model.Actor) (model.Agency, error) {
-	agency, err := lockAgencyForShare(tx, actor.AgencyID)
-	if err != nil {
-		return agency, err
-	}
-	actor.AgencyStatus = agency.Status
-	return agency, actor.RequireVerifiedAgency()
-}
-
-// earlierOffers summarizes the stored offers that decide whether an agency may add one to a target.
-type earlierOffers struct {
-	TargetOfferCount int
-	HasOwnLiveOffer  bool
-	SameKeyOfferID   *uuid.UUID
-}
-
-const earlierOffersSQL = `SELECT
-	(SELECT count(*) FROM offers WHERE target_id = @targetID) AS target_offer_count,
-	EXISTS (SELECT FROM offers WHERE target_id = @targetID AND agency_id = @agencyID AND ` + isLiveOfferSQL + `) AS has_own_live_offer,
-	(SELECT id FROM offers WHERE agency_id = @agencyID AND idempotency_key = @idempotencyKey) AS same_key_offer_id`
-
-func findEarlierOffers(tx *gorm.DB, agencyID, targetID uuid.UUID, idempotencyKey *string) (earlierOffers, error) {
-	var earlier earlierOffers
-	arguments := map[string]any{"agencyID": agencyID, "targetID": targetID, "idempotencyKey": idempotencyKey}
-	if err := tx.Raw(earlierOffersSQL, arguments).Find(&earlier).Error; err != nil {
-		return earlier, fmt.Errorf("summarize offers of target %s: %w", targetID, err)
-	}
-	return earlier, nil
-}
-
-func (e earlierOffers) requireCapacity() error {
-	if e.HasOwnLiveOffer {
-		return apperror.NewConflict(api.ProblemCodeOfferExists, "agency already has a live offer on this target")
-	}
-	if e.TargetOfferCount >= maxOfferCount {
-		return apperror.NewConflict(api.ProblemCodeOfferLimit, "a trip request or pool takes at most %d offers",
-			maxOfferCount).WithLimit(maxOfferCount)
-	}
-	return nil
 }
 
 func insertOffer(tx *gorm.DB, offer *model.Offer) error {

@@ -59,38 +59,6 @@ func TestSubmitOffer_RejectsARequestWithASelection(t *testing.T) {
 	s.sendOffer().RequireProblem(http.StatusConflict, api.ProblemCodeWindowClosed)
 }
 
-func TestSubmitOffer_RejectsASecondLiveOffer(t *testing.T) {
-	s := newScenario(t)
-	s.agent.ReviseOffer(s.agent.SubmitOffer(s.tripRequest))
-
-	s.sendOffer().RequireProblem(http.StatusConflict, api.ProblemCodeOfferExists)
-}
-
-func TestSubmitOffer_AcceptsOneOfAnAgencysConcurrentOffers(t *testing.T) {
-	s := newScenario(t)
-	submit := func() *testserver.Response { return s.sendOffer() }
-
-	responses := testserver.RunConcurrently(submit, submit)
-
-	assert.ElementsMatch(t, []int{http.StatusCreated, http.StatusConflict}, getStatusCodes(responses))
-}
-
-func TestSubmitOffer_AcceptsANewOfferAfterAWithdrawal(t *testing.T) {
-	s := newScenario(t)
-	withdrawOffer(s.agent, s.agent.SubmitOffer(s.tripRequest))
-
-	s.sendOffer().RequireStatus(http.StatusCreated)
-}
-
-func TestSubmitOffer_RejectsThe201stOffer(t *testing.T) {
-	s := newScenario(t)
-	for range 200 {
-		withdrawOffer(s.agent, s.agent.SubmitOffer(s.tripRequest))
-	}
-
-	assert.Equal(t, new(200), s.sendOffer().RequireProblem(http.StatusConflict, api.ProblemCodeOfferLimit).Limit)
-}
-
 func TestSubmitOffer_CreatesOneRowForConcurrentRetries(t *testing.T) {
 	s := newScenario(t)
 	s.agent = s.agent.WithIdempotencyKey("key")
