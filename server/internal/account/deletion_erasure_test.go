@@ -80,7 +80,7 @@ func TestCompleteDueDeletions_LeavesNoDataOfAgentInAnyTable(t *testing.T) {
 	agent := createUsedBooking(server).Agent
 	agency := agent.User.Agency
 
-	assertDeletionErases(t, server, agent, agency.LegalName, agency.LicenceNumber, testserver.DecisionReason, "licence.pdf", "agent-upload.pdf")
+	assertDeletionErases(t, server, agent, agency.LegalName, agency.LicenceNumber, testserver.DecisionReason, "licence.pdf")
 }
 
 func TestCompleteDueDeletions_LeavesNoFileOnDisk(t *testing.T) {

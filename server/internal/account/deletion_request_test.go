@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"safarsouq/server/api"
 	"safarsouq/server/internal/model"
@@ -15,6 +14,20 @@ import (
 
 func deleteAccount(client *testserver.Client) {
 	client.Delete("/me").RequireStatus(http.StatusAccepted)
+}
+
+func getDeletionSummary(client *testserver.Client) api.DeletionSummary {
+	return testserver.Decode[api.DeletionSummary](client.Get("/me/deletion-summary"))
+}
+
+func listPaidBookingIDs(client *testserver.Client) []api.UUID {
+	return model.MapSlice(getDeletionSummary(client).PaidBookings, func(booking api.BookingSummary) api.UUID { return booking.ID })
+}
+
+func createTicketedBooking(server *testserver.Server) testserver.BookingFixture {
+	booking := server.CreateBooking()
+	booking.ApplyStatuses(api.BookingStatusPaid, api.BookingStatusTicketed)
+	return booking
 }
 
 func TestGetDeletionSummary_CountsWhatDeletionEnds(t *testing.T) {
@@ -26,19 +39,44 @@ func TestGetDeletionSummary_CountsWhatDeletionEnds(t *testing.T) {
 		fixture.Agent:     {PaidBookings: []api.BookingSummary{}, UnpaidBookingCount: 1, LiveOfferCount: 1},
 	}
 	for client, expected := range expectedByClient {
-		assert.Equal(t, expected, testserver.Decode[api.DeletionSummary](client.Get("/me/deletion-summary")))
+		assert.Equal(t, expected, getDeletionSummary(client))
 	}
 }
 
 func TestGetDeletionSummary_ListsPaidBookings(t *testing.T) {
 	t.Parallel()
 	booking := testserver.New(t).CreateBooking()
+
 	booking.ApplyStatuses(api.BookingStatusPaid)
 
-	summary := testserver.Decode[api.DeletionSummary](booking.Traveller.Get("/me/deletion-summary"))
+	assert.Equal(t, []api.UUID{booking.ID}, listPaidBookingIDs(booking.Traveller))
+}
 
-	require.Len(t, summary.PaidBookings, 1)
-	assert.Equal(t, booking.ID, summary.PaidBookings[0].ID)
+func TestGetDeletionSummary_ListsTravellersOwnTicketedBookingWithComingFlight(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	createTicketedBooking(server)
+
+	booking := createTicketedBooking(server)
+
+	assert.Equal(t, []api.UUID{booking.ID}, listPaidBookingIDs(booking.Traveller))
+}
+
+func TestGetDeletionSummary_OmitsTicketedBookingAfterTrip(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	booking := createTicketedBooking(server)
+
+	server.Clock.Advance(server.Clock.Until(ticketRetentionEnd))
+
+	assert.Empty(t, listPaidBookingIDs(booking.Traveller))
+}
+
+func TestGetDeletionSummary_OmitsTicketedBookingForAgent(t *testing.T) {
+	t.Parallel()
+	booking := createTicketedBooking(testserver.New(t))
+
+	assert.Empty(t, listPaidBookingIDs(booking.Agent))
 }
 
 func TestRequestDeletion_RevokesEveryCredential(t *testing.T) {

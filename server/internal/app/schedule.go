@@ -18,6 +18,7 @@ func (a *App) listJobs() []jobs.Job {
 		{Name: "remove_expired_passports", Interval: time.Minute, Run: a.Booking.RemoveExpiredPassports},
 		{Name: "reencrypt_passports", Interval: time.Hour, Run: a.Booking.ReencryptPassports},
 		{Name: "complete_due_deletions", Interval: time.Hour, Run: a.Deletion.CompleteDueDeletions},
+		{Name: "remove_retained_tickets", Interval: time.Hour, Run: a.Deletion.RemoveRetainedTickets},
 		{Name: "sweep_orphan_files", Interval: 6 * time.Hour, Run: a.Files.SweepOrphans},
 		{Name: "queue_notification_emails", Interval: time.Minute, Run: a.Notification.QueueEmails},
 		{Name: "send_queued_emails", Interval: time.Second, Run: a.Mail.SendQueuedEmails},

@@ -11,10 +11,6 @@ import (
 	"safarsouq/server/internal/testserver"
 )
 
-func uploadTicket(booking testserver.BookingFixture) (attachmentPath string) {
-	return "/attachments/" + testserver.Decode[api.Attachment](booking.UploadPDF(booking.Agent)).ID.String()
-}
-
 func TestUploadAttachment_ListsFileForOtherParty(t *testing.T) {
 	t.Parallel()
 	booking := testserver.New(t).CreateBooking()
@@ -29,7 +25,7 @@ func TestUploadAttachment_PublishesToBookingRoom(t *testing.T) {
 	booking := testserver.New(t).CreateBooking()
 	socket := booking.Traveller.OpenSocket(model.BookingRoom(booking.ID))
 
-	uploadTicket(booking)
+	booking.UploadTicket()
 
 	assert.Equal(t, model.NewEvents(api.RealtimeEventTypeBookingStatus, booking.ID, model.BookingRoom(booking.ID)), socket.ReadEvents())
 }
@@ -50,7 +46,7 @@ func TestUploadAttachment_RejectsThirtyFirstFile(t *testing.T) {
 	t.Parallel()
 	booking := testserver.New(t).CreateBooking()
 	for range 30 {
-		uploadTicket(booking)
+		booking.UploadTicket()
 	}
 
 	problem := booking.UploadPDF(booking.Traveller).RequireProblem(http.StatusConflict, api.ProblemCodeAttachmentLimit)
@@ -62,7 +58,7 @@ func TestDownloadAttachment_ReturnsContentToOtherParty(t *testing.T) {
 	t.Parallel()
 	booking := testserver.New(t).CreateBooking()
 
-	response := booking.Traveller.Get(uploadTicket(booking))
+	response := booking.Traveller.Get(booking.UploadTicket())
 
 	assert.Equal(t, testserver.PDFContent, response.Body)
 }
@@ -72,7 +68,7 @@ func TestDeleteAttachment_RemovesRowAndFile(t *testing.T) {
 	server := testserver.New(t)
 	booking := server.CreateBooking()
 
-	booking.Agent.Delete(uploadTicket(booking)).RequireStatus(http.StatusNoContent)
+	booking.Agent.Delete(booking.UploadTicket()).RequireStatus(http.StatusNoContent)
 
 	assert.Empty(t, booking.GetAs(booking.Traveller).Attachments)
 	assert.Empty(t, server.ListStoredFiles())

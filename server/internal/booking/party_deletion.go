@@ -13,17 +13,6 @@ import (
 	"safarsouq/server/internal/storage"
 )
 
-// ListByStatus returns all of the party's bookings that have status.
-func ListByStatus(tx *gorm.DB, party model.Actor, status api.BookingStatus) ([]api.BookingSummary, error) {
-	var bookings []model.Booking
-	err := filterByParty(selectBookingsWithUnreadCount(tx, party.UserID), party).
-		Order("bookings.created_at DESC").Find(&bookings, "bookings.status = ?", status).Error
-	if err != nil {
-		return nil, fmt.Errorf("find %s bookings of user %s: %w", status, party.UserID, err)
-	}
-	return model.MapSlice(bookings, model.Booking.ToSummary), nil
-}
-
 // HideParty hides the party's name in its bookings and cancels the unpaid ones. It removes their
 // passports, except where the agency has been paid and still has to issue tickets.
 func HideParty(tx *gorm.DB, party model.Actor) ([]model.Event, error) {

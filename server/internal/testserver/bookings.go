@@ -117,3 +117,9 @@ func (b BookingFixture) UploadPDF(uploader *Client) *Response {
 	uploader.t.Helper()
 	return uploader.Upload(b.Path+"/attachments", "ticket.pdf", PDFContent)
 }
+
+// UploadTicket runs UploadPDF as the agent, requires success and returns /attachments/<id>.
+func (b BookingFixture) UploadTicket() (attachmentPath string) {
+	b.Agent.t.Helper()
+	return "/attachments/" + Decode[api.Attachment](b.UploadPDF(b.Agent)).ID.String()
+}
