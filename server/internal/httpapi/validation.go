@@ -56,7 +56,8 @@ func newValidationInput(c *gin.Context) *openapi3filter.RequestValidationInput {
 		pathParams[param.Key] = param.Value
 	}
 	options := &openapi3filter.Options{
-		MultiError:              c.Request.ContentLength >= 0 && c.Request.ContentLength <= maxBodyBytesForAllErrors,
+		MultiError: c.Request.ContentLength >= 0 && c.Request.ContentLength <= maxBodyBytesForAllErrors,
+		// The generated code binds this value. encoding/json would also bind an unvalidated "ROLE" to "role".
 		KeepValidatedValue:      true,
 		SkipSettingDefaults:     true,
 		SchemaValidationOptions: []openapi3.SchemaValidationOption{formatValidators},

@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"bytes"
+	"encoding/json"
 	"net/http"
 	"net/http/httptest"
 	"runtime"
@@ -115,6 +116,15 @@ func TestValidateRequest_RejectsNULInBody(t *testing.T) {
 	for _, field := range []string{"email", "code", "password"} {
 		client.Post("/auth/reset-password", gin.H{field: "a\x00b"}).RequireFieldError(field, api.FieldErrorCodeInvalid)
 	}
+}
+
+func TestValidateRequest_IgnoresFieldWhoseNameDiffersInCase(t *testing.T) {
+	t.Parallel()
+	body := json.RawMessage(`{"email": "name@example.com", "password": "long enough", "role": "traveller", "ROLE": "reviewer"}`)
+
+	response := testserver.New(t).NewAnonymousClient().Post("/auth/signup", body)
+
+	assert.Equal(t, api.RoleTraveller, testserver.Decode[api.Session](response).User.Role)
 }
 
 func TestValidateRequest_RejectsQueryTextThatPostgreSQLCannotStore(t *testing.T) {

@@ -57,7 +57,7 @@ func TestUpload_LeavesNothingAfterDroppedConnection(t *testing.T) {
 	assert.Empty(t, booking.GetAs(booking.Agent).Attachments)
 }
 
-func TestUpload_LeavesNoRowAfterFailedDiskWrite(t *testing.T) {
+func TestUpload_LeavesNoRowWhenFileCannotBeCreated(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	booking := server.CreateBooking()
