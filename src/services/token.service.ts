@@ -1,7 +1,7 @@
 import type { Session } from '../types/api.generated';
 import type { SecureStore } from './storage.service';
 
-export const TOKENS_KEY = 'session';
+const TOKENS_KEY = 'session';
 
 export type Tokens = Pick<Session, 'accessToken' | 'refreshToken'>;
 
@@ -11,7 +11,10 @@ export interface TokenStore {
   clearTokens(): Promise<void>;
 }
 
-/** Reads the keystore once, then serves the tokens from memory. */
+/**
+ * Reads the keystore once, then serves the tokens from memory. No method rejects: after a
+ * failed read the user signs in again, and after a failed write the change lasts until exit.
+ */
 export function createTokenStore(secureStore: SecureStore): TokenStore {
   let cachedTokens: Promise<Tokens | null> | undefined;
 
@@ -21,17 +24,19 @@ export function createTokenStore(secureStore: SecureStore): TokenStore {
 
   return {
     getTokens() {
-      cachedTokens ??= loadTokens();
+      cachedTokens ??= loadTokens().catch(() => null);
       return cachedTokens;
     },
     async saveTokens({ accessToken, refreshToken }) {
       const tokens = { accessToken, refreshToken };
       cachedTokens = Promise.resolve(tokens);
-      await secureStore.setItem(TOKENS_KEY, JSON.stringify(tokens));
+      await secureStore
+        .setItem(TOKENS_KEY, JSON.stringify(tokens))
+        .catch(() => {});
     },
     async clearTokens() {
       cachedTokens = Promise.resolve(null);
-      await secureStore.removeItem(TOKENS_KEY);
+      await secureStore.removeItem(TOKENS_KEY).catch(() => {});
     },
   };
 }

@@ -11,9 +11,10 @@ export function restoreSession(): AppThunk {
   return async (dispatch, getState, { tokenStore, httpClient }) => {
     const tokens = await tokenStore.getTokens();
     const { user } = getState().session;
-    if (user && !tokens) {
+    if (!tokens) {
+      // This also completes a sign-out that an exit or a failure interrupted.
       await dispatch(endSession());
-    } else if (tokens && !user) {
+    } else if (!user) {
       // The iOS keychain outlives a reinstall. On failure the user signs in again.
       await httpClient
         .sendRequest<User>({ url: '/me' })
@@ -30,7 +31,7 @@ export function endSession(): AppThunk {
   return async (dispatch, _getState, { dependencies }) => {
     dispatch(sessionEnded());
     dispatch(api.util.resetApiState());
-    await dependencies.fileCache.clear();
+    await dependencies.fileCache.clear().catch(() => {}); // `restoreSession` retries.
   };
 }
 

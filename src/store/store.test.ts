@@ -2,9 +2,10 @@ import { buildTripRequest } from '../../dev/testing/fixtures/market';
 import { buildTraveller } from '../../dev/testing/fixtures/users';
 import { createInMemoryDependencies } from '../../dev/testing/inMemoryDependencies';
 import { startFakeServers } from '../../dev/testing/startFakeServers';
+import { accountApi } from './api/account.api';
 import { tripRequestsApi } from './api/tripRequests.api';
 import { draftSaved } from './drafts.slice';
-import { signedIn } from './session.slice';
+import { signedIn, userUpdated } from './session.slice';
 import { endSession, signOut } from './session.thunks';
 import { loadStore } from './store';
 
@@ -70,9 +71,71 @@ describe('a restart', () => {
 
     expect(state.session.user).toBeNull();
   });
+
+  it('starts signed out when the keystore cannot be read', async () => {
+    const { dependencies, getStateAfterRestart } = await loadUsedStore();
+    jest
+      .spyOn(dependencies.secureStore, 'getItem')
+      .mockRejectedValue(new Error('decryption failed'));
+
+    const state = await getStateAfterRestart();
+
+    expect(state.session.user).toBeNull();
+  });
+
+  it('completes when the downloaded files cannot be removed', async () => {
+    const { dependencies, services, getStateAfterRestart } =
+      await loadUsedStore();
+    await services.tokenStore.clearTokens();
+    jest
+      .spyOn(dependencies.fileCache, 'clear')
+      .mockRejectedValue(new Error('unlink failed'));
+
+    const state = await getStateAfterRestart();
+
+    expect(state.session.user).toBeNull();
+  });
+
+  it('fetches the user when the storage cannot be read', async () => {
+    const { api, dependencies, getStateAfterRestart } = await loadUsedStore();
+    api.setResponse('GET /me', user);
+    jest
+      .spyOn(dependencies.storage, 'getItem')
+      .mockRejectedValue(new Error('database is corrupt'));
+
+    const state = await getStateAfterRestart();
+
+    expect(state.session.user).toEqual(user);
+  });
+});
+
+describe('getCurrentUser', () => {
+  it('keeps a change that was stored while it was in flight', async () => {
+    const { api, store } = await loadUsedStore();
+    const expected = { ...user, name: 'Layla Mansour' };
+    api.setResponse('GET /me', () => {
+      store.dispatch(userUpdated(expected));
+      return user;
+    });
+
+    await store.dispatch(accountApi.endpoints.getCurrentUser.initiate());
+
+    expect(store.getState().session.user).toEqual(expected);
+  });
 });
 
 describe('signOut', () => {
+  it('ends the session when the keystore cannot be written', async () => {
+    const { store, dependencies } = await loadUsedStore();
+    jest
+      .spyOn(dependencies.secureStore, 'removeItem')
+      .mockRejectedValue(new Error('keystore is unavailable'));
+
+    await store.dispatch(signOut());
+
+    expect(store.getState().session.user).toBeNull();
+  });
+
   it('clears the stored cache', async () => {
     const { store, getStateAfterRestart } = await loadUsedStore();
 

@@ -4,6 +4,7 @@ import type { HttpRequest } from '../../services/http.service';
 import type { Session, User } from '../../types/api.generated';
 import type { StoreServices } from '../services';
 import { signedIn, userUpdated } from '../session.slice';
+import type { RootState } from '../store';
 
 type UserQueryFn = (
   data: unknown,
@@ -15,11 +16,16 @@ export function createUserQueryFn(
   method: HttpRequest['method'],
   url: string,
 ): UserQueryFn {
-  return async (data, { dispatch, extra }) => {
+  return async (data, { dispatch, extra, getState }) => {
     const { httpClient } = extra as StoreServices;
+    const getStoredUser = () => (getState() as RootState).session.user;
+    const initialUser = getStoredUser();
     try {
       const user = await httpClient.sendRequest<User>({ method, url, data });
-      dispatch(userUpdated(user));
+      // A read that overlapped a change may predate it, and would undo it.
+      if (method !== 'GET' || getStoredUser() === initialUser) {
+        dispatch(userUpdated(user));
+      }
       return { data: user };
     } catch (error) {
       return { error: toApiError(error) };
