@@ -5,11 +5,11 @@ jest.mock('react-native-date-picker', () => 'DatePicker');
 
 const DATE = new Date('1990-04-18T12:00');
 
-function renderPicker() {
+function renderPicker({ isOpen = true } = {}) {
   const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
   render(
     <NativeDatePicker
-      isOpen
+      isOpen={isOpen}
       mode="date"
       value={DATE}
       locale="ar"
@@ -36,6 +36,12 @@ describe('NativeDatePicker', () => {
       confirmText: 'تأكيد',
       cancelText: 'إلغاء',
     });
+  });
+
+  it("does not mount the library's picker while closed", () => {
+    renderPicker({ isOpen: false });
+
+    expect(screen.toJSON()).toBeNull();
   });
 
   it('reports the confirmed date', () => {

@@ -9,12 +9,17 @@ export function NativeDatePicker({
   confirmLabel,
   cancelLabel,
   ...pickerProps
-}: DatePickerProps): ReactElement {
+}: DatePickerProps): ReactElement | null {
+  // Each render of a mounted picker removes the Android event listeners of all the others.
+  if (!isOpen) {
+    return null;
+  }
+
   return (
     <DatePicker
       {...pickerProps}
       modal
-      open={isOpen}
+      open
       date={value}
       theme={colorScheme}
       confirmText={confirmLabel}
