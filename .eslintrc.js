@@ -54,6 +54,14 @@ module.exports = {
             ],
           },
         ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              "JSXElement[openingElement.name.name!='Text'] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])",
+            message: 'React Native renders a string only inside Text.',
+          },
+        ],
         'no-restricted-globals': [
           'error',
           ...['structuredClone', 'crypto', 'TextDecoder'].map(name => ({

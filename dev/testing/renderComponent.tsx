@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { SheetProvider } from '../../src/components/ui/sheets/SheetProvider';
 import { createI18n, type Locale } from '../../src/libs/i18n';
 
 /** Renders a component that needs no store or navigator. */
@@ -11,7 +11,7 @@ export function renderComponent(
 ): void {
   render(
     <I18nextProvider i18n={createI18n(locale)}>
-      <BottomSheetModalProvider>{element}</BottomSheetModalProvider>
+      <SheetProvider>{element}</SheetProvider>
     </I18nextProvider>,
   );
 }

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,7 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { OfflineBannerLayout } from '../components/app/OfflineBannerLayout';
-import { ToastProvider } from '../components/ui';
+import { SheetProvider, ToastProvider } from '../components/ui';
 import { useLocale } from '../libs/i18n';
 import { useTheme } from '../libs/theme';
 import { useDependencies } from '../services/dependencies';
@@ -50,11 +49,11 @@ export function RootNavigator({
         <ToastProvider>
           {/* The key unmounts a user's screens and open sheets together when the user changes. */}
           <CurrentUserContext key={user?.id} value={user}>
-            <BottomSheetModalProvider>
+            <SheetProvider>
               <OfflineBannerLayout>
                 {user ? <SignedInNavigator /> : <SignedOutNavigator />}
               </OfflineBannerLayout>
-            </BottomSheetModalProvider>
+            </SheetProvider>
           </CurrentUserContext>
         </ToastProvider>
       </NavigationContainer>

@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLocale } from '../../libs/i18n';
-import {
-  getTextStyle,
-  spacing,
-  type ColorName,
-  type TextVariant,
-} from '../../libs/theme';
+import { spacing, type ColorName, type TextVariant } from '../../libs/theme';
 import { Icon, Text, type IconName } from '../ui';
 
 interface IconLineProps {
@@ -25,14 +19,9 @@ export function IconLine({
   textColor,
   variant = 'footnote',
 }: IconLineProps): ReactElement {
-  const { isRtl } = useLocale();
-  const { lineHeight } = getTextStyle(isRtl ? 'arabic' : 'latin', variant);
-
   return (
     <View style={styles.line}>
-      <View style={[styles.icon, { height: lineHeight }]}>
-        <Icon name={icon} size={16} color={iconColor} />
-      </View>
+      <Icon name={icon} size={16} color={iconColor} alignWith={variant} />
       <Text variant={variant} color={textColor} style={styles.text}>
         {text}
       </Text>
@@ -43,9 +32,9 @@ export function IconLine({
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    alignItems: 'flex-start',
     gap: spacing.xs,
     maxWidth: '100%',
   },
-  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -20,11 +20,7 @@ export interface OfferBadgesProps {
 }
 
 /** Says how an offer ended. A live offer has no such badge. */
-export function OfferStateBadge({
-  offer,
-}: {
-  offer: Offer;
-}): ReactElement | null {
+function OfferStateBadge({ offer }: { offer: Offer }): ReactElement | null {
   const { t } = useTranslation('offers');
   const state = getOfferState(offer);
   return state === 'live' ? null : (

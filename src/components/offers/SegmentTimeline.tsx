@@ -3,7 +3,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../../libs/format';
 import { useLocale } from '../../libs/i18n';
 import { getAirlineName, getAirportName } from '../../libs/reference';
-import { createStyles, radius, spacing } from '../../libs/theme';
+import {
+  createStyles,
+  MAX_FONT_SCALE,
+  radius,
+  spacing,
+} from '../../libs/theme';
 import type { Segment } from '../../types/api.generated';
 import { Text } from '../ui';
 import { AirlineTile } from './AirlineTile';
@@ -19,7 +24,8 @@ export function SegmentTimeline({
   const styles = useStyles();
   const { locale } = useLocale();
   const { formatDuration, formatFlightNumber, joinFacts } = useFormatters();
-  const width = TIME_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const width = TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
     <View accessible>

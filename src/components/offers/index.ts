@@ -2,7 +2,7 @@ export { AgencyAvatar } from './AgencyAvatar';
 export { AgencyName } from './AgencyName';
 export { IconLine } from './IconLine';
 export { LegRow } from './LegRow';
-export { OfferBadges, OfferStateBadge } from './OfferBadges';
+export { OfferBadges } from './OfferBadges';
 export { OfferCard } from './OfferCard';
 export { OfferCardSkeleton } from './OfferCardSkeleton';
 export { OfferChanges } from './OfferChanges';

@@ -4,7 +4,7 @@ import { useLocale } from '../../libs/i18n';
 import { getAirlineName } from '../../libs/reference';
 import type { Leg, Offer, Segment } from '../../types/api.generated';
 
-export interface OfferTexts {
+interface OfferTexts {
   /** "Direct", "1 stop · BAH" or "2 stops" */
   describeStops(leg: Leg, segments: Segment[]): string;
   describeAirlines(leg: Leg, segments: Segment[]): string;

@@ -53,4 +53,5 @@ export { OptionSheet } from './sheets/OptionSheet';
 export { SearchSheet } from './sheets/SearchSheet';
 export type { SearchOption, SearchSection } from './sheets/SearchSheet';
 export { Sheet } from './sheets/Sheet';
+export { SheetProvider } from './sheets/SheetProvider';
 export { useSheet } from './sheets/useSheet';

@@ -4,5 +4,5 @@ export { createStyles } from './createStyles';
 export { opacities, radius, shadows, sizes, spacing } from './metrics';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export type { Appearance } from './ThemeProvider';
-export { fontFamilies, getTextStyle } from './typography';
+export { fontFamilies, getTextStyle, MAX_FONT_SCALE } from './typography';
 export type { FontWeight, TextVariant } from './typography';

@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 export type FontWeight = 'regular' | 'medium' | 'semibold' | 'bold';
-export type Script = 'latin' | 'arabic';
+type Script = 'latin' | 'arabic';
 
 // Each file is named after its PostScript name, so one family name resolves on iOS and Android.
 export const fontFamilies: Record<Script, Record<FontWeight, string>> = {
@@ -33,13 +33,16 @@ const typeScale = {
 
 export type TextVariant = keyof typeof typeScale;
 
+/** Text follows the system's size up to 200%. */
+export const MAX_FONT_SCALE = 2;
+
 const ARABIC_LINE_HEIGHT_RATIO = 1.6;
 
 export function getTextStyle(
   script: Script,
   variant: TextVariant,
   weight: FontWeight = typeScale[variant].weight,
-): TextStyle {
+): TextStyle & { lineHeight: number } {
   const { fontSize, lineHeight } = typeScale[variant];
   const font = { fontFamily: fontFamilies[script][weight], fontSize };
 

@@ -1,10 +1,10 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 
 import { useLocale } from '../../../libs/i18n';
-import { getTextStyle, useTheme } from '../../../libs/theme';
+import { getTextStyle, MAX_FONT_SCALE, useTheme } from '../../../libs/theme';
 import type { ColorName, TextVariant } from '../../../libs/theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -43,8 +43,11 @@ export function Icon({
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   const { isRtl } = useLocale();
+  // Unlike text, an icon's line height does not follow the system's text size.
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
   const lineHeight =
-    alignWith && getTextStyle(isRtl ? 'arabic' : 'latin', alignWith).lineHeight;
+    alignWith &&
+    getTextStyle(isRtl ? 'arabic' : 'latin', alignWith).lineHeight * fontScale;
 
   return (
     <MaterialDesignIcons

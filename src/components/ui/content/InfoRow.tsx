@@ -5,7 +5,7 @@ import { spacing } from '../../../libs/theme';
 import type { Tone } from '../../../libs/theme';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-import { Text } from './Text';
+import { RowLabel } from './RowLabel';
 
 interface InfoRowProps {
   icon: IconName;
@@ -25,16 +25,13 @@ export function InfoRow({
   return (
     <View style={styles.row}>
       <IconCircle icon={icon} tone={tone} />
-      <View style={styles.texts}>
-        <Text variant="subhead" weight="semibold">
-          {title}
-        </Text>
-        {description ? (
-          <Text variant="footnote" color="textMuted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel
+        label={title}
+        description={description}
+        variant="subhead"
+        weight="semibold"
+        style={styles.texts}
+      />
       {end}
     </View>
   );

@@ -4,10 +4,9 @@ import { I18nManager, Text as NativeText, StyleSheet } from 'react-native';
 import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
 
 import { useLocale } from '../../../libs/i18n';
-import { getTextStyle, useTheme } from '../../../libs/theme';
+import { getTextStyle, MAX_FONT_SCALE, useTheme } from '../../../libs/theme';
 import type { ColorName, FontWeight, TextVariant } from '../../../libs/theme';
 
-const MAX_FONT_SCALE = 2;
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
@@ -16,11 +15,11 @@ type Alignment = 'start' | 'center' | 'end';
 interface InheritedProps {
   variant: TextVariant;
   color: ColorName;
+  align: Alignment;
   weight?: FontWeight;
 }
 
 export interface TextProps extends NativeTextProps, Partial<InheritedProps> {
-  align?: Alignment;
   /** Uses equal-width digits, for prices and countdowns. */
   isTabular?: boolean;
   /** Keeps codes, phone numbers and email addresses in order in an RTL layout. */
@@ -30,27 +29,32 @@ export interface TextProps extends NativeTextProps, Partial<InheritedProps> {
 const ParentTextContext = createContext<InheritedProps>({
   variant: 'body',
   color: 'text',
+  align: 'start',
 });
 
+/** Never `auto`, which on iOS does not depend on the layout direction. */
 function getTextAlign(
   align: Alignment,
   isRtl: boolean,
 ): TextStyle['textAlign'] {
-  if (align === 'end') {
-    // Native text swaps `left` and `right` by itself while I18nManager is RTL.
-    return isRtl && !I18nManager.isRTL ? 'left' : 'right';
+  if (align === 'center') {
+    return 'center';
   }
-  return align === 'center' ? 'center' : undefined;
+  // Native text swaps `left` and `right` by itself while I18nManager is RTL.
+  if (isRtl && !I18nManager.isRTL) {
+    return align === 'start' ? 'right' : 'left';
+  }
+  return align === 'start' ? 'left' : 'right';
 }
 
-/** Text in the current language's font. A nested Text inherits variant, color and weight. */
+/** Text in the current language's font. A nested Text inherits the `InheritedProps`. */
 export function Text(props: TextProps): ReactElement {
   const parent = useContext(ParentTextContext);
   const {
     variant = parent.variant,
     color = parent.color,
     weight = parent.weight,
-    align = 'start',
+    align = parent.align,
     isTabular = false,
     isLtr = false,
     style,
@@ -60,8 +64,8 @@ export function Text(props: TextProps): ReactElement {
   const { colors } = useTheme();
   const { isRtl } = useLocale();
   const inheritedProps = useMemo(
-    () => ({ variant, color, weight }),
-    [variant, color, weight],
+    () => ({ variant, color, align, weight }),
+    [variant, color, align, weight],
   );
   const needsIsolation = isLtr && isRtl;
 

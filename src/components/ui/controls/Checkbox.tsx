@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { opacities, sizes, spacing } from '../../../libs/theme';
+import { sizes, spacing } from '../../../libs/theme';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
@@ -12,7 +12,6 @@ interface CheckboxProps {
   onChange: (isChecked: boolean) => void;
   /** Uses a smaller label that precedes the box, for the end of a card's row. */
   isCompact?: boolean;
-  isDisabled?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -21,7 +20,6 @@ export function Checkbox({
   isChecked,
   onChange,
   isCompact = false,
-  isDisabled = false,
   accessibilityLabel = label,
 }: CheckboxProps): ReactElement {
   return (
@@ -29,13 +27,8 @@ export function Checkbox({
       role="checkbox"
       aria-label={accessibilityLabel}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={() => onChange(!isChecked)}
-      style={[
-        styles.row,
-        isCompact && styles.compact,
-        isDisabled && styles.disabled,
-      ]}
+      style={[styles.row, isCompact && styles.compact]}
     >
       <Icon
         name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -60,6 +53,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   compact: { flexDirection: 'row-reverse', gap: 6 },
-  disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
 });

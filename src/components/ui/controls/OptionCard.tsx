@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { createStyles, radius, spacing } from '../../../libs/theme';
 import { Icon } from '../content/Icon';
 import type { IconName } from '../content/Icon';
-import { Text } from '../content/Text';
+import { RowLabel } from '../content/RowLabel';
 import { Touchable } from './Touchable';
 
 interface OptionCardProps {
@@ -43,20 +43,14 @@ export function OptionCard({
       ]}
     >
       <Icon name={icon} size={22} color={color} />
-      <View style={styles.texts}>
-        <Text
-          variant={description ? 'body' : 'subhead'}
-          weight="semibold"
-          color={color}
-        >
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="footnote" color="textMuted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel
+        label={label}
+        description={description}
+        variant={description ? 'body' : 'subhead'}
+        weight="semibold"
+        color={color}
+        style={styles.texts}
+      />
     </Touchable>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createStyles, spacing } from '../../../libs/theme';
 import { Icon } from '../content/Icon';
 import type { IconName } from '../content/Icon';
+import { RowLabel } from '../content/RowLabel';
 import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
 
@@ -29,16 +30,13 @@ export function SettingsRow({
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={color} />}
-      <View style={styles.texts}>
-        <Text weight="medium" color={color}>
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="footnote" color="textMuted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel
+        label={label}
+        description={description}
+        weight="medium"
+        color={color}
+        style={styles.texts}
+      />
       {value ? (
         <Text
           variant="subhead"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../libs/theme';
+import { RowLabel } from '../content/RowLabel';
 import { Text } from '../content/Text';
 import { IconButton } from './IconButton';
 
@@ -27,14 +28,12 @@ export function Stepper({
 
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
-        <Text weight="semibold">{label}</Text>
-        {description ? (
-          <Text variant="footnote" color="textMuted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel
+        label={label}
+        description={description}
+        weight="semibold"
+        style={styles.texts}
+      />
       <IconButton
         icon="minus"
         iconSize={20}

@@ -4,7 +4,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { sizes, spacing, useTheme } from '../../../libs/theme';
 import { Icon } from '../content/Icon';
 import type { IconName } from '../content/Icon';
-import { Text } from '../content/Text';
+import { RowLabel } from '../content/RowLabel';
 import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
@@ -44,14 +44,12 @@ export function SwitchRow({
       style={styles.row}
     >
       {icon && <Icon name={icon} size={22} />}
-      <View style={styles.texts}>
-        <Text weight="medium">{label}</Text>
-        {description ? (
-          <Text variant="footnote" color="textMuted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel
+        label={label}
+        description={description}
+        weight="medium"
+        style={styles.texts}
+      />
       <View aria-hidden style={styles.indicator}>
         <Switch value={value} disabled={isDisabled} {...switchColors} />
       </View>

@@ -6,14 +6,12 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
   message: string;
   onRetry: () => void;
-  title?: string;
   isRetrying?: boolean;
 }
 
 export function ErrorState({
   message,
   onRetry,
-  title,
   isRetrying,
 }: ErrorStateProps): ReactElement {
   const { t } = useTranslation(['components', 'common']);
@@ -22,7 +20,7 @@ export function ErrorState({
     <EmptyState
       icon="cloud-alert-outline"
       tone="danger"
-      title={title ?? t('errorTitle')}
+      title={t('errorTitle')}
       message={message}
       action={{
         label: t('common:retry'),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIosAnnouncement } from '../../../libs/hooks/useIosAnnouncement';
 
 import {
   radius,
@@ -39,6 +40,8 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+
+  useIosAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>

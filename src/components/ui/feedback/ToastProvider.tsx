@@ -6,7 +6,8 @@ import {
   useState,
 } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -52,7 +53,8 @@ export function ToastProvider({
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
           style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}
         >
           <Animated.View entering={FadeIn} style={styles.toast}>
@@ -66,7 +68,7 @@ export function ToastProvider({
               {toast.message}
             </Text>
           </Animated.View>
-        </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );

@@ -1,6 +1,7 @@
 import { useContext, useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIosAnnouncement } from '../../../libs/hooks/useIosAnnouncement';
 
 import { spacing } from '../../../libs/theme';
 import { Icon } from '../content/Icon';
@@ -16,6 +17,7 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
   const errorViews = useContext(ErrorViewsContext);
   const viewRef = useRef<View>(null);
 
+  useIosAnnouncement(message);
   useEffect(() => {
     const view = viewRef.current;
     if (!view) {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { renderComponent } from '../../../../dev/testing/renderComponent';
 import { TextField } from './TextField';
 
@@ -9,12 +10,20 @@ describe('TextField', () => {
     expect(screen.getByLabelText('الاسم')).toHaveStyle({ textAlign: 'right' });
   });
 
-  it('announces its error', () => {
+  it('shows its error as an alert', () => {
     renderComponent(<TextField label="Name" error="Enter a name." />);
 
     expect(
       screen.getByRole('alert', { name: 'Enter a name.' }),
     ).toBeOnTheScreen();
+  });
+
+  it('announces its error to VoiceOver', () => {
+    renderComponent(<TextField label="Email" error="Enter an email." />);
+
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenCalledWith('Enter an email.', { queue: true });
   });
 
   it('hides a password', () => {

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type {
@@ -23,7 +23,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'ref' | 'style'> {
   error?: string;
   hint?: string;
   icon?: IconName;
-  end?: ReactNode;
   /** Hides the text and adds a button that reveals it. */
   isPassword?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -42,7 +41,6 @@ export function TextField({
   error,
   hint,
   icon,
-  end,
   isPassword = false,
   style,
   inputStyle,
@@ -120,7 +118,6 @@ export function TextField({
             style={styles.revealButton}
           />
         )}
-        {end}
       </Pressable>
       <FieldError message={error} />
       {hint && !error ? (

@@ -5,7 +5,7 @@ import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
 import type { TextInputProps as NativeTextInputProps } from 'react-native';
 
 import { useLocale } from '../../../libs/i18n';
-import { fontFamilies, useTheme } from '../../../libs/theme';
+import { fontFamilies, MAX_FONT_SCALE, useTheme } from '../../../libs/theme';
 import { IsInSheetContext } from '../sheets/IsInSheetContext';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -30,7 +30,7 @@ export function TextInput({
 
   return (
     <Input
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -50,13 +50,7 @@ export function TextInput({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    minHeight: 24,
-    padding: 0,
-    fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { minHeight: 24, padding: 0, fontSize: 16 },
   // Unlike Text, TextInput does not mirror its alignment.
   ltrLayout: { textAlign: 'left' },
   rtlLayout: { textAlign: 'right' },

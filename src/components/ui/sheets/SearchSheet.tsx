@@ -48,7 +48,6 @@ export function SearchSheet({
       title={title}
       onOpened={() => inputRef.current?.focus()}
     >
-      {' '}
       <SearchContent
         inputRef={inputRef}
         {...searchProps}

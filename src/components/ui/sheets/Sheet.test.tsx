@@ -32,6 +32,12 @@ describe('Sheet', () => {
     expect(screen.queryByText('Content')).toBeNull();
   });
 
+  it('hides the screen behind it from screen readers', async () => {
+    await openSheet();
+
+    expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+  });
+
   it('opens again while it is still closing', async () => {
     await openSheet();
     await pressButton('Close');

@@ -1,14 +1,13 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { useAndroidBack } from '../../../libs/hooks/useAndroidBack';
 import { spacing } from '../../../libs/theme';
 import { IsInSheetContext } from './IsInSheetContext';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { useSheetHost } from './SheetProvider';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const SLIDE_ANIMATION = { duration: 260 };
@@ -54,14 +53,16 @@ function PresentedModal({
   onOpened,
   children,
 }: SheetModalProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  // The library measures its container with the first `topInset`, and ignores later changes.
-  const [topInset] = useState(insets.top + spacing.md);
+  const { topInset, registerOpenSheet } = useSheetHost();
   const isMotionReduced = useReducedMotion();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
   useAndroidBack(isOpen, onClose);
+  useLayoutEffect(
+    () => (isOpen ? registerOpenSheet() : undefined),
+    [isOpen, registerOpenSheet],
+  );
 
   useEffect(() => {
     if (isOpen) {
@@ -87,7 +88,7 @@ function PresentedModal({
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
-      topInset={topInset}
+      topInset={topInset + spacing.md}
       onChange={index => index === 0 && onOpened?.()}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}

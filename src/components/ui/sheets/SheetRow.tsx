@@ -5,6 +5,7 @@ import { createStyles, opacities, radius, spacing } from '../../../libs/theme';
 import { Icon } from '../content/Icon';
 import type { IconName } from '../content/Icon';
 import { IconCircle } from '../content/IconCircle';
+import { RowLabel } from '../content/RowLabel';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 
@@ -56,19 +57,13 @@ export function SheetRow({
           </Text>
         </View>
       ) : null}
-      <View style={styles.texts}>
-        <Text
-          weight={isSelected || description ? 'semibold' : 'medium'}
-          color={isDestructive ? 'danger' : 'text'}
-        >
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="footnote" color="textMuted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel
+        label={label}
+        description={description}
+        weight={isSelected || description ? 'semibold' : 'medium'}
+        color={isDestructive ? 'danger' : 'text'}
+        style={styles.texts}
+      />
       {isSelected && <Icon name="check-circle" size={22} color="accent" />}
     </Touchable>
   );
