@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 /** Props of the modal system picker. Every `Date` is in the device's time zone. */
 export interface DatePickerProps {
   isOpen: boolean;
-  mode: 'date' | 'time' | 'datetime';
+  mode: 'date' | 'time';
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;

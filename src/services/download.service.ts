@@ -14,7 +14,7 @@ const ERROR_CODES_BY_STATUS: Record<number, ApiErrorCode> = {
   404: 'not_found',
 };
 
-export interface DownloadServices {
+interface DownloadServices {
   fileCache: Pick<FileCache, 'download'>;
   httpClient: Pick<HttpClient, 'getAccessToken' | 'refreshAccessToken'>;
 }

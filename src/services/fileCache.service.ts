@@ -29,7 +29,7 @@ export interface FileCache {
   clear(): Promise<void>;
 }
 
-export type DownloadFailure = 'timeout' | 'network' | 'http';
+type DownloadFailure = 'timeout' | 'network' | 'http';
 
 export class DownloadError extends Error {
   /** `status` is the HTTP status code when `failure` is `http`. */

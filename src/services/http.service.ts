@@ -4,7 +4,7 @@ import { toApiError } from './apiError';
 import type { TokenStore } from './token.service';
 
 /** For an upload, this is the longest time without progress. */
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface HttpRequest {
   url: string;
@@ -66,11 +66,6 @@ export function createHttpClient({
         headers: {
           Authorization: accessToken ? `Bearer ${accessToken}` : undefined,
           'Idempotency-Key': idempotencyKey,
-          // In React Native, axios would label a FormData body as URL-encoded.
-          'Content-Type':
-            request.data instanceof FormData
-              ? 'multipart/form-data'
-              : 'application/json',
         },
         onUploadProgress:
           onUploadProgress &&

@@ -11,7 +11,7 @@ const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
 /** An authenticated WebSocket that reconnects until `disconnect` is called. */
-export interface ReconnectingSocket {
+interface ReconnectingSocket {
   /** Opens a new connection, replacing any that exists. */
   connect(): void;
   disconnect(): void;

@@ -7,7 +7,6 @@ import './BrowserDatePicker.css';
 const INPUTS_BY_MODE = {
   date: { type: 'date', format: moment.HTML5_FMT.DATE },
   time: { type: 'time', format: moment.HTML5_FMT.TIME },
-  datetime: { type: 'datetime-local', format: moment.HTML5_FMT.DATETIME_LOCAL },
 };
 
 export function BrowserDatePicker({

@@ -31,7 +31,6 @@ interface PagedListProps<Item>
   /** The skeleton of one item. */
   itemSkeleton: ReactElement;
   emptyState: ReactElement;
-  header?: ReactElement;
 }
 
 /** A virtualized list with pull to refresh, paging, and its loading, empty and error states. */
@@ -41,7 +40,6 @@ export function PagedList<Item>({
   renderItem,
   itemSkeleton,
   emptyState,
-  header,
   contentContainerStyle,
   ItemSeparatorComponent,
 }: PagedListProps<Item>): ReactElement {
@@ -76,12 +74,7 @@ export function PagedList<Item>({
       contentContainerStyle={[styles.content, contentContainerStyle]}
       ItemSeparatorComponent={ItemSeparatorComponent}
       ListHeaderComponent={
-        header || hasRefetchError ? (
-          <View style={styles.stack}>
-            {hasRefetchError && <RefetchErrorNotice query={query} />}
-            {header}
-          </View>
-        ) : null
+        hasRefetchError ? <RefetchErrorNotice query={query} /> : null
       }
       ListEmptyComponent={
         <QueryView query={query} skeleton={skeleton}>

@@ -3,7 +3,7 @@ import type { Tone } from '../../libs/theme';
 import type { AgencyOffer } from '../../types/api.generated';
 import type { IconName } from '../ui';
 
-export type OfferOutcome = OfferState | 'revised';
+type OfferOutcome = OfferState | 'revised';
 
 export const OUTCOME_STYLES: Record<
   OfferOutcome,

@@ -4,4 +4,3 @@ export { PassportFields } from './PassportFields';
 export { PassportFormSkeleton } from './PassportFormSkeleton';
 export { formatFullName, maskPassportNumber } from './passportText';
 export { usePassportForm } from './usePassportForm';
-export { useToday } from './useToday';

@@ -10,7 +10,7 @@ import {
 } from '../../libs/passports';
 import type { PassportInput } from '../../types/api.generated';
 
-export interface PassportFormOptions {
+interface PassportFormOptions {
   travellerIndex: number;
   defaultValues: PassportValues;
   rules: PassportRules;

@@ -1,6 +1,5 @@
 export { AirportField } from './AirportField';
 export { AirportFilterChip } from './AirportFilterChip';
-export { AirportPicker } from './AirportPicker';
 export { CountryField } from './CountryField';
 export { CurrencyField } from './CurrencyField';
 export { DateField } from './DateField';

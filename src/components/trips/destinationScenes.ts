@@ -1,6 +1,6 @@
 import { findAirport } from '../../libs/reference';
 
-export type Scene =
+type Scene =
   | 'coast'
   | 'desert'
   | 'mountains'

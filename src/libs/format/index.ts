@@ -7,4 +7,4 @@ export {
 } from './calendarDates';
 export { isolateLtr, isolateText, removeDirectionMarks } from './direction';
 export { localizeDigits, normalizeDigits } from './numbers';
-export { useFormatters, type Formatters } from './useFormatters';
+export { useFormatters } from './useFormatters';

@@ -14,7 +14,7 @@ import {
 } from './numberFormatters';
 import { createTripFormatters, type TripFormatters } from './tripFormatters';
 
-export type Formatters = DateFormatters &
+type Formatters = DateFormatters &
   DurationFormatters &
   NumberFormatters &
   TripFormatters;

@@ -18,7 +18,7 @@ export interface ParsedSegment {
   arriveAt: string | null;
 }
 
-export interface ParsedItinerary {
+interface ParsedItinerary {
   segments: ParsedSegment[];
   /** The lines that resemble a segment but could not be read, as pasted. */
   unparsedLines: string[];

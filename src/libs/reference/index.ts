@@ -5,13 +5,11 @@ export {
   getCityName,
   getShortAirportName,
 } from './airports';
-export { findCountry, getCountryName, searchCountries } from './countries';
+export { getCountryName, searchCountries } from './countries';
 export {
   getCountryCurrency,
   getCurrencyName,
   getCurrencyPrecision,
-  getCurrencySymbol,
   searchCurrencies,
 } from './currencies';
 export { searchAirports } from './searchAirports';
-export type { Airline, Airport, Country, Currency } from './types';

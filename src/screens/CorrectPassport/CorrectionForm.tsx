@@ -2,11 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../components/data';
-import {
-  PassportFields,
-  usePassportForm,
-  useToday,
-} from '../../components/passports';
+import { PassportFields, usePassportForm } from '../../components/passports';
 import {
   DiscardChangesGuard,
   FormScrollView,
@@ -20,6 +16,7 @@ import {
   getLastFlightDate,
 } from '../../libs/passports';
 import { useCorrectPassportsMutation } from '../../store/api/passports.api';
+import { useToday } from '../../store/hooks';
 import type {
   Booking,
   PassportInput,

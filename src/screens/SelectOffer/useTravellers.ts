@@ -7,8 +7,7 @@ import {
   type PassportRules,
   type PassportValues,
 } from '../../libs/passports';
-import { useAppSelector } from '../../store/hooks';
-import { useToday } from '../../components/passports';
+import { useAppSelector, useToday } from '../../store/hooks';
 import type {
   Offer,
   PassportInput,

@@ -24,7 +24,7 @@ jest.mock('react-native-blob-util', () => ({
 
 const TICKET = { id: '1', fileName: 'ticket.pdf', mime: 'application/pdf' };
 
-function download(file: RemoteFile, statusCode = 200) {
+function downloadToCache(file: RemoteFile, statusCode = 200) {
   jest.mocked(downloadFile).mockImplementation(({ toFile }) => {
     mockPaths.push(toFile);
     return {
@@ -48,7 +48,7 @@ describe('fileCache', () => {
   });
 
   it('finds a downloaded file at a local URI', async () => {
-    await download(TICKET);
+    await downloadToCache(TICKET);
 
     await expect(fileCache.find(TICKET)).resolves.toEqual({
       ...TICKET,
@@ -57,7 +57,7 @@ describe('fileCache', () => {
   });
 
   it('excludes downloads from backups', async () => {
-    await download(TICKET);
+    await downloadToCache(TICKET);
 
     expect(mkdir).toHaveBeenCalledWith('/documents/downloads/1', {
       NSURLIsExcludedFromBackupKey: true,
@@ -65,7 +65,9 @@ describe('fileCache', () => {
   });
 
   it('leaves no file after a failed download', async () => {
-    await expect(download(TICKET, 500)).rejects.toThrow('HTTP status 500');
+    await expect(downloadToCache(TICKET, 500)).rejects.toThrow(
+      'HTTP status 500',
+    );
 
     expect(mockPaths).toEqual([]);
   });
@@ -75,13 +77,13 @@ describe('fileCache', () => {
     ['photo.jpg', 'image/heic', 'photo.heic'],
     ['../a#b.pdf', 'application/pdf', '___a_b.pdf'],
   ])('stores %s of type %s as %s', async (fileName, mime, expected) => {
-    await download({ id: '1', fileName, mime });
+    await downloadToCache({ id: '1', fileName, mime });
 
     expect(mockPaths).toEqual([`/documents/downloads/1/${expected}`]);
   });
 
   it('opens a downloaded file by its path', async () => {
-    await fileCache.open(await download(TICKET));
+    await fileCache.open(await downloadToCache(TICKET));
 
     expect(BlobUtil.ios.openDocument).toHaveBeenCalledWith(
       '/documents/downloads/1/ticket.pdf',
@@ -89,7 +91,7 @@ describe('fileCache', () => {
   });
 
   it('removes every file on clear', async () => {
-    await download(TICKET);
+    await downloadToCache(TICKET);
 
     await fileCache.clear();
 

@@ -14,7 +14,7 @@ import {
   type Idempotent,
 } from './requestOptions';
 
-export const bookingsApi = api.injectEndpoints({
+const bookingsApi = api.injectEndpoints({
   endpoints: build => ({
     listBookings: build.infiniteQuery<BookingSummaryPage, void, Cursor>({
       infiniteQueryOptions: cursorPagination,

@@ -10,7 +10,7 @@ import {
   type Cursor,
 } from './requestOptions';
 
-export const notificationsApi = api.injectEndpoints({
+const notificationsApi = api.injectEndpoints({
   endpoints: build => ({
     listNotifications: build.infiniteQuery<NotificationPage, void, Cursor>({
       infiniteQueryOptions: cursorPagination,

@@ -105,5 +105,4 @@ export const {
   useListTripRequestOffersQuery,
   useCreateTripRequestMutation,
   useCancelTripRequestMutation,
-  useMarkOffersViewedMutation,
 } = tripRequestsApi;

@@ -8,3 +8,4 @@ export {
   useCurrentUser,
   useIsOnline,
 } from './useStore';
+export { useToday } from './useToday';

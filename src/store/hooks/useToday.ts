@@ -1,5 +1,5 @@
 import { toCalendarDate } from '../../libs/format';
-import { useServerTime } from '../../store/hooks';
+import { useServerTime } from './useServerTime';
 
 const TICK_INTERVAL_MS = 60_000;
 
