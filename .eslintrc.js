@@ -30,10 +30,14 @@ module.exports = {
             zones: [
               restrictImports('src', ['dev', 'e2e']),
               restrictImports(
-                ['src/!(services)/**', 'src/*.tsx', 'src/services/*.ts'],
+                ['src/!(services)/**', 'src/*.tsx', 'src/services/*.{ts,tsx}'],
                 ['src/services/native/**'],
               ),
               restrictImports(['src/components', 'src/store'], ['src/screens']),
+              restrictImports('src/store', [
+                'src/components',
+                'src/navigation',
+              ]),
               restrictImports(
                 ['src/services', 'src/libs', 'src/types'],
                 [
