@@ -163,6 +163,22 @@ test('a returning traveller posts a return trip for two in 12 taps', async ({
   expect(await taps.jsonValue()).toEqual({ count: 12 });
 });
 
+test('the airport picker keeps its title in view with Reduce Motion', async ({
+  openApp,
+}) => {
+  const page = await openApp(await createTraveller());
+  const form = new TripForm(page);
+  await form.pressButton('New request');
+
+  await form.getField('To').click();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await expect(page.getByRole('button', { name: /AMM$/ })).toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Where to?' })).toBeInViewport(
+    { ratio: 1 },
+  );
+});
+
 test('the calendar opens with animations enabled', async ({ openApp }) => {
   const page = await openApp(await createTraveller());
   await page.emulateMedia({ reducedMotion: 'no-preference' });

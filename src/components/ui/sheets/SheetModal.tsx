@@ -93,6 +93,9 @@ function PresentedModal({
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
       enableContentPanningGesture={!isFullHeight}
+      // Over-drag pads the sheet past the screen, and a focused input can scroll into that padding.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
