@@ -84,6 +84,8 @@ describe('parseItinerary', () => {
       'a third time that is no check-in',
       '1 EK 2 Y 12MAR 5 LHRDXB HK2 1340 2340 0600',
     ],
+    ['a cancelled status', '1 EK 2 Y 12MAR 5 LHRDXB HX2 1340 2340'],
+    ['an unconfirmed status', '1 EK 2Y 12MAR F LHRDXB*UC2 140P 1140P'],
     ['an open segment', '1 EK OPEN Y 19MAR DXBLHR'],
   ])('names a line with %s', (_description, line) => {
     expect(parseLines(LINE, line)).toEqual({

@@ -26,6 +26,9 @@ interface ParsedItinerary {
 
 const MAX_DAY_OFFSET = 3;
 
+/** The statuses of a segment that was cancelled or could not be confirmed. */
+const CANCELLED_STATUSES = ['HX', 'NO', 'UC', 'UN', 'XX'];
+
 /** An optional quote mark or bullet, an optional line number, then the airline code. */
 const AIRLINE_SOURCE =
   '^[^A-Z\\d]{0,8}(?:\\d{1,2}[.) ]{1,3})?([A-Z][A-Z\\d]|\\d[A-Z])[ *]{0,2}';
@@ -37,7 +40,7 @@ const SEGMENT_PATTERN = new RegExp(
     `(${DATE_SOURCE})`,
     '(?: (?:[1-7MTWQFJS]|MO|TU|WE|TH|FR|SA|SU))?[ *]{1,3}', // weekday
     '([A-Z]{3})[ /-]?([A-Z]{3})(?:[ *]{1,3}|$)', // airports
-    '(?:[A-Z]{2}\\d{1,3}(?:[ *]{1,2}|$))?', // status and seat count
+    '(?:([A-Z]{2})\\d{1,3}(?:[ *]{1,2}|$))?', // status and seat count
     '(.*)$',
   ].join(''),
 );
@@ -96,11 +99,12 @@ function parseSegment(
     dateText = '',
     from = '',
     to = '',
+    status = '',
     remainder = '',
   ] = match;
   const flight = { airline, flightNo: String(Number(flightDigits)), from, to };
   const departDate = resolveSegmentDate(dateText, { earliestDate, nearDate });
-  if (!departDate) {
+  if (!departDate || CANCELLED_STATUSES.includes(status)) {
     return undefined;
   }
   const hasTimes = /(?<![A-Z\d])\d{1,2}[:.]?\d{2}/.test(remainder);
