@@ -84,6 +84,7 @@ describe('the offers of a request', () => {
 
     fireEvent.press(screen.getByRole('button', { name: /Sort and filter/ }));
     fireEvent.press(await screen.findByText('Shortest trip'));
+    fireEvent.press(screen.getByRole('button', { name: 'Show 2 offers' }));
 
     expect(getListedAgencies()).toEqual(['Marsa Voyages', 'Cedar Travel']);
   });
