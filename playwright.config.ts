@@ -70,9 +70,8 @@ export default defineConfig<TestOptions>({
     },
     {
       name: 'preview',
-      // The proxy would log an error for each socket of a closed page.
       command:
-        'npx vite build --logLevel error && npx vite preview --logLevel silent',
+        'npx vite build --logLevel error && npx vite preview --logLevel error',
       url: PREVIEW_URL,
       env: { PORT: API_PORT, PREVIEW_PORT },
       timeout: 300_000,
