@@ -38,9 +38,14 @@ test('agency registration', async ({ openApp, t }) => {
   await clickButton(page, t('agency:upload.add'));
   await capture(page, 'agency-licence-source');
 
+  // The browser context denies every permission that the config does not grant.
+  await clickButton(page, t('components:fileSource.takePhoto'));
+  await page.getByText(t('components:fileSource.failure.camera')).waitFor();
+  await capture(page, 'agency-licence-camera-denied');
+
   const restoreApi = await failApi(page, '/licence-files');
   await pickDocument(page, t, LICENCE_PHOTO_PATH);
-  await page.getByRole('alert').waitFor();
+  await page.getByText(t('agency:upload.failed')).waitFor();
   await capture(page, 'agency-licence-failed');
 
   await restoreApi();

@@ -180,6 +180,14 @@ test('Booking travellers and tickets', async ({ openApp, t }) => {
   await captureBoth('tickets-failed');
   await clickTab(page, t('bookings:sections.travellers'));
   await capture(page, 'booking-travellers-offline');
+
+  await clickButton(
+    agentPage,
+    t('bookings:tickets.delete.action', {
+      fileName: 'E-ticket Sami Haddad.pdf',
+    }),
+  );
+  await capture(agentPage, 'booking-delete-file');
 });
 
 test('Booking with a suspended agency, then a deleted traveller', async ({

@@ -1,16 +1,20 @@
 import {
   addDays,
+  advanceClock,
   capture,
   createTraveller,
   createVerifiedAgency,
+  DAY_SECONDS,
   expect,
   failApi,
   postTripRequest,
   reviseOffer,
+  selectOffer,
   submitOffer,
   test,
   TWO_ADULT_PASSPORTS,
 } from '../support';
+import { createCompetingOffers } from '../support/competingOffers';
 import { fillPassport, openPassportForm } from '../support/selection';
 import { clickButton } from '../support/controls';
 
@@ -63,3 +67,34 @@ test('Select an offer', async ({ openApp, t }) => {
   ).toBeVisible();
   await capture(page, 'select-offer-withdrawn');
 });
+
+test('Another offer is selected first', async ({ openApp, t }) => {
+  const { traveller, tripRequest, cedar, marsa } =
+    await createCompetingOffers();
+  const page = await openApp(traveller);
+  await openPassportForm(page, t, tripRequest, cedar.offer);
+
+  await selectOffer(traveller, marsa.offer);
+  await page.getByText(t('passports:unavailable.selected.message')).waitFor();
+  await capture(page, 'select-already-chosen');
+});
+
+test(
+  'The offer, then the request, expires during selection',
+  { tag: '@clock' },
+  async ({ openApp, t }) => {
+    const { traveller, tripRequest, cedar } = await createCompetingOffers();
+    const page = await openApp(traveller);
+    await openPassportForm(page, t, tripRequest, cedar.offer);
+
+    await advanceClock(6 * DAY_SECONDS);
+    await page
+      .getByText(t('passports:unavailable.offerExpired.message'))
+      .waitFor();
+    await capture(page, 'select-offer-expired');
+
+    await advanceClock(4 * DAY_SECONDS);
+    await page.getByText(t('passports:unavailable.expired.title')).waitFor();
+    await capture(page, 'select-request-expired');
+  },
+);

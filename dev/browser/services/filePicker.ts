@@ -1,4 +1,7 @@
-import { UPLOAD_MIME_TYPES } from '../../../src/services/filePicker.service';
+import {
+  PermissionDeniedError,
+  UPLOAD_MIME_TYPES,
+} from '../../../src/services/filePicker.service';
 import type {
   FilePicker,
   PickedFile,
@@ -7,7 +10,13 @@ import type {
 export const filePicker: FilePicker = {
   pickDocument: () => pickFile(UPLOAD_MIME_TYPES.join(',')),
   pickLibraryPhoto: () => pickFile('image/*'),
-  takePhoto: () => pickFile('image/*'),
+  async takePhoto() {
+    const { state } = await navigator.permissions.query({ name: 'camera' });
+    if (state === 'denied') {
+      throw new PermissionDeniedError('camera');
+    }
+    return pickFile('image/*');
+  },
 };
 
 function pickFile(accept: string): Promise<PickedFile | null> {

@@ -10,7 +10,7 @@ var codeMessages = map[codePurpose]map[api.Locale]mail.Message{
 	purposeVerifyEmail: {
 		api.LocaleEn: {
 			Subject:      "Your SafarSouq verification code",
-			Heading:      "Confirm your email",
+			Heading:      "Verify your email",
 			Introduction: "Welcome to SafarSouq. Enter this code in the app within 15 minutes.",
 			Footnote:     "Didn’t create an account? You can ignore this email.",
 		},

@@ -50,7 +50,7 @@ var emailTextsByLocale = map[api.Locale]emailTexts{
 	api.LocaleAr: {
 		numberLocale: "ar-EG",
 		topics: map[api.LinkTarget]topicTexts{
-			api.LinkTargetRequests: {"رحلتك من {origin} إلى {destination}", "اعرض طلبك"},
+			api.LinkTargetRequests: {"رحلتك من {origin} إلى {destination}", "افتح طلبك"},
 			api.LinkTargetOffers:   {"عرضك للرحلة من {origin} إلى {destination}", "افتح عرضك"},
 			api.LinkTargetBookings: {"حجزك من {origin} إلى {destination}", "افتح الحجز"},
 			api.LinkTargetChats:    {"رسائل جديدة عن الرحلة من {origin} إلى {destination}", "افتح المحادثة"},
@@ -59,7 +59,7 @@ var emailTextsByLocale = map[api.Locale]emailTexts{
 		// U+2068 and U+2069 keep a Latin name from reordering the Arabic text around it.
 		items: map[api.NotificationType]string{
 			api.NotificationTypeOfferCreated:        "عرض جديد من \u2068{agency}\u2069: {price}",
-			api.NotificationTypeOfferRevised:        "عرض محدَّث من \u2068{agency}\u2069: {price}",
+			api.NotificationTypeOfferRevised:        "عرض مُحدَّث من \u2068{agency}\u2069: {price}",
 			api.NotificationTypeWindowClosed:        "أُغلق طلبك أمام العروض الجديدة.",
 			api.NotificationTypeSelectionDeadline:   "بقي أقل من ٢٤ ساعة لاختيار عرض.",
 			api.NotificationTypeOfferSelected:       "اختار مسافر عرضك بقيمة {price}",
@@ -72,7 +72,7 @@ var emailTextsByLocale = map[api.Locale]emailTexts{
 			api.NotificationTypeBookingCancelled:    "أُلغي الحجز.",
 			api.NotificationTypeMessage:             "لديك رسائل غير مقروءة.",
 			api.NotificationTypeAgencyVerified:      "وكالتك موثّقة، ويمكنك الآن تقديم العروض.",
-			api.NotificationTypeAgencyRejected:      "تعذّر التحقق من رخصتك. اطّلع على السبب في التطبيق وأرسلها مجددًا.",
+			api.NotificationTypeAgencyRejected:      "لم يُعتمد ترخيصك. اطّلع على السبب في التطبيق وأرسله من جديد.",
 			api.NotificationTypeAgencySuspended:     "أُوقفت وكالتك وسُحبت عروضها السارية.",
 		},
 		moreItems:     "توجد تحديثات أخرى في التطبيق.",

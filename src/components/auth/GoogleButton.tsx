@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import GoogleLogo from '../../../assets/artwork/google.svg';
 import { createStyles, spacing } from '../../libs/theme';
 import type { SignUpRole } from '../../types/api.generated';
 import { SubmitButton } from '../data';
@@ -23,7 +24,7 @@ export function GoogleButton({ signUpRole }: GoogleButtonProps): ReactElement {
     <>
       <SubmitButton
         variant="outline"
-        icon="google"
+        logo={<GoogleLogo aria-hidden width={18} height={18} />}
         label={t('google.continue')}
         isLoading={isSigningIn}
         onPress={startSignIn}

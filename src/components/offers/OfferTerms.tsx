@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isolateText, useFormatters } from '../../libs/format';
+import { useLocale } from '../../libs/i18n';
+import { translateExtra } from '../../libs/offers';
 import { spacing } from '../../libs/theme';
 import type { Offer } from '../../types/api.generated';
 import { Card, Divider, InfoRow, SectionTitle, Text } from '../ui';
@@ -77,6 +79,7 @@ function ItemList({
   field: keyof typeof ITEM_LIST_ICONS;
 }): ReactElement {
   const { t } = useTranslation('offers');
+  const { locale } = useLocale();
   return (
     <View style={styles.list}>
       <Text role="heading" variant="overline" color="textMuted">
@@ -86,7 +89,7 @@ function ItemList({
         <IconLine
           key={index}
           variant="subhead"
-          text={item}
+          text={translateExtra(item, locale)}
           {...ITEM_LIST_ICONS[field]}
         />
       ))}

@@ -5,3 +5,4 @@ export {
   getTotalDuration,
 } from './bestOffers';
 export { getOfferState, isLiveOffer, type OfferState } from './offerState';
+export { translateExtra } from './translateExtra';

@@ -5,8 +5,9 @@ import {
   useOfferTexts,
 } from '../../components/offers';
 import { isolateLtr, isolateText, useFormatters } from '../../libs/format';
+import { useLocale } from '../../libs/i18n';
 import { compareAmounts, subtractAmounts } from '../../libs/money';
-import { isLiveOffer } from '../../libs/offers';
+import { isLiveOffer, translateExtra } from '../../libs/offers';
 import type { Leg, Offer } from '../../types/api.generated';
 import type { CellLine } from './comparison';
 
@@ -40,6 +41,7 @@ function toLines(
 /** The content of one offer's cell in each row. */
 export function useCellLines(): CellLines {
   const { t } = useTranslation(['compare', 'offers']);
+  const { locale } = useLocale();
   const format = useFormatters();
   const texts = useOfferTexts();
   const notStatedLines = toLines('secondary', t('offers:notStated'));
@@ -126,7 +128,7 @@ export function useCellLines(): CellLines {
       offer[field].length === 0
         ? notStatedLines
         : offer[field].map(text => ({
-            text,
+            text: translateExtra(text, locale),
             emphasis: 'body',
             ...ITEM_LIST_ICONS[field],
           })),

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Header, Screen, SectionTitle, Text } from '../../components/ui';
+import {
+  Card,
+  Divider,
+  Header,
+  Screen,
+  SectionTitle,
+  Text,
+} from '../../components/ui';
 import { spacing } from '../../libs/theme';
 import type { StackScreenProps } from '../../navigation/routes';
 import { NoticeRow } from './NoticeRow';
@@ -17,12 +24,15 @@ export function LicencesScreen({
       <Header title={t('title')} onBack={navigation.goBack} />
       <ScrollView contentContainerStyle={styles.content}>
         <SectionTitle title={t('data')} />
-        <Text variant="subhead" selectable>
-          {t('attribution')}
-        </Text>
-        <Text variant="subhead" color="textMuted">
-          {t('otherSources')}
-        </Text>
+        <Card>
+          <Text variant="footnote" selectable>
+            {t('attribution')}
+          </Text>
+          <Divider />
+          <Text variant="footnote" color="textMuted">
+            {t('otherSources')}
+          </Text>
+        </Card>
         <SectionTitle title={t('notices')} />
         <View>
           {notices.map(notice => (

@@ -58,7 +58,7 @@ describe('Market', () => {
   it('does not invite an offer on a pool of one', async () => {
     await launchMarket(buildPoolItem({ missingMemberCount: 1 }));
 
-    expect(screen.getByText('Needs a second member')).toBeOnTheScreen();
+    expect(screen.getByText('Needs one more traveller')).toBeOnTheScreen();
   });
 
   it('lists the chosen view', async () => {

@@ -32,7 +32,11 @@ export function MarketEmptyState({
         tone="neutral"
         title={t('empty.filtered.title')}
         message={t('empty.filtered.message')}
-        action={{ label: t('common:clearFilters'), onPress: onClearFilters }}
+        action={{
+          label: t('common:clearFilters'),
+          variant: 'outline',
+          onPress: onClearFilters,
+        }}
       />
     );
   }

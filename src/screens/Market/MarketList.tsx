@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../../components/data';
 import { MarketItemCardSkeleton } from '../../components/market';
-import { UnderlineTabs } from '../../components/ui';
+import { FLOATING_BUTTON_INSET, UnderlineTabs } from '../../components/ui';
 import { useListMarketItemsInfiniteQuery } from '../../store/api/market.api';
 import type { MarketView } from '../../types/api.generated';
 import { MarketCard } from './MarketCard';
@@ -70,5 +70,5 @@ export function MarketList(): ReactElement {
 
 const styles = StyleSheet.create({
   listContainer: { flex: 1 },
-  listContent: { paddingTop: 0 },
+  listContent: { paddingTop: 0, paddingBottom: FLOATING_BUTTON_INSET },
 });

@@ -36,7 +36,7 @@ describe('MyOffers', () => {
 
     fireEvent.press(await screen.findByRole('tab', { name: 'Ended' }));
 
-    expect(await screen.findByText('Lost')).toBeOnTheScreen();
+    expect(await screen.findByText('Not selected')).toBeOnTheScreen();
   });
 
   it('links to the booking of each pool member who selected', async () => {
@@ -50,7 +50,7 @@ describe('MyOffers', () => {
 
     fireEvent.press(await screen.findByRole('tab', { name: 'Selected' }));
 
-    expect(await screen.findByText('2 members selected')).toBeOnTheScreen();
+    expect(await screen.findByText('Selected by 2 members')).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: /^Booking \d/ })).toHaveLength(
       2,
     );

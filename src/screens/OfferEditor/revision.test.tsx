@@ -20,7 +20,7 @@ describe('OfferEditor with a live offer', () => {
 
     await pressButton('Revise offer');
 
-    await screen.findByText('Offer updated');
+    await screen.findByText('Offer revised');
     expect(app.api.getCalls('PUT /offers/{id}')[0]?.body).toMatchObject({
       expectedVersion: 1,
       refundable: false,
@@ -55,7 +55,7 @@ describe('OfferEditor with a live offer', () => {
     app.api.setResponse('PUT /offers/{id}', liveOffer);
     await pressButton('Revise offer');
 
-    await screen.findByText('Offer updated');
+    await screen.findByText('Offer revised');
     const versions = app.api
       .getCalls('PUT /offers/{id}')
       .map(call => call.body.expectedVersion);

@@ -49,9 +49,8 @@ export function OpenPoolList({
         contentContainerStyle={!isEmpty && styles.content}
         emptyState={
           <EmptyState
-            icon={
-              isFiltered ? 'filter-variant-remove' : 'account-group-outline'
-            }
+            icon={isFiltered ? 'filter-off-outline' : 'account-group-outline'}
+            tone={isFiltered ? 'neutral' : 'accent'}
             title={t(`empty.${emptyVariant}.title`)}
             message={t(`empty.${emptyVariant}.message`)}
             action={startAction}

@@ -85,6 +85,7 @@ export function OfferList({
       {hasOffers && visibleOffers.length === 0 && (
         <EmptyState
           icon="filter-off-outline"
+          tone="neutral"
           title={t('noMatchTitle')}
           message={t('noMatchMessage')}
           action={{

@@ -39,6 +39,8 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   size?: 'regular' | 'small';
   icon?: IconName;
+  /** A brand's mark in its own colors, shown where `icon` would be. */
+  logo?: ReactElement;
   isLoading?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -51,6 +53,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  logo,
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
@@ -81,6 +84,7 @@ export function Button({
       {icon && !isLoading && (
         <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />
       )}
+      {!isLoading && logo}
       <Text
         variant={isSmall ? 'subhead' : 'headline'}
         weight="semibold"

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '../../../libs/theme';
 import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
+
+/** Below this window width, four tabs fit only with less padding. */
+const COMPACT_WIDTH = 360;
 
 interface Tab<Value> {
   value: Value;
@@ -25,6 +28,7 @@ export function UnderlineTabs<Value extends string>({
   onChange,
 }: UnderlineTabsProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
 
   return (
     <View role="tablist" style={styles.bar}>
@@ -43,7 +47,7 @@ export function UnderlineTabs<Value extends string>({
               aria-label={tab.accessibilityLabel}
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
-              style={styles.touchTarget}
+              style={isCompact ? styles.compactTouchTarget : styles.touchTarget}
             >
               <View style={[styles.tab, isSelected && styles.selected]}>
                 <Text
@@ -66,6 +70,11 @@ const useStyles = createStyles(({ colors }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
   tabs: { paddingHorizontal: spacing.sm },
   touchTarget: { paddingHorizontal: spacing.md },
+  compactTouchTarget: {
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    paddingHorizontal: 6,
+  },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',

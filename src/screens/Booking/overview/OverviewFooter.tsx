@@ -39,7 +39,7 @@ function useMainAction({
   if (allowedActions.includes('post_again')) {
     return {
       label: t('postAgain'),
-      icon: 'refresh',
+      icon: 'repeat',
       onPress: () =>
         navigation.navigate('NewRequest', { sourceRequestId: requestId }),
     };
