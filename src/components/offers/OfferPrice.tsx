@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../libs/format';
+import { useIsCompactWindow } from '../../libs/hooks/useIsCompactWindow';
 import { getOfferState } from '../../libs/offers';
 import { spacing } from '../../libs/theme';
 import type { Offer } from '../../types/api.generated';
@@ -11,6 +12,7 @@ import { Text } from '../ui';
 export function OfferPrice({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation('offers');
   const { formatPrice } = useFormatters();
+  const isCompact = useIsCompactWindow();
   const { currency, previousTotalPrice } = offer;
   const previousPrice =
     previousTotalPrice &&
@@ -26,7 +28,7 @@ export function OfferPrice({ offer }: { offer: Offer }): ReactElement {
       >
         {formatPrice(offer.totalPrice, currency)}
       </Text>
-      <View style={styles.details}>
+      <View style={isCompact ? styles.stackedDetails : styles.details}>
         {previousPrice ? (
           <Text
             variant="footnote"
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
+  stackedDetails: { alignItems: 'flex-end' },
   struckThrough: { textDecorationLine: 'line-through' },
 });

@@ -25,6 +25,10 @@ describe('formatPrice', () => {
 
     expect(actual).toBe('١٬٢٥٠٫٥٠\u00a0ر.س');
   });
+
+  it('groups a three-decimal currency with spaces in Arabic', () => {
+    expect(arabic.formatPrice('1250.500', 'KWD')).toContain('١\u00a0٢٥٠٫٥٠٠');
+  });
 });
 
 describe('date formatters', () => {

@@ -28,7 +28,16 @@ export function createNumberFormatters(
   function formatPrice(amount: string, currency: string): string {
     const precision =
       countFractionDigits(amount) === 0 ? 0 : getCurrencyPrecision(currency);
-    const number = formatNumber(padFraction(amount, precision), locale);
+    // The Arabic separators look alike, so three decimals could be read as a thousands group.
+    const groupSeparator =
+      locale === 'ar' && getCurrencyPrecision(currency) === 3
+        ? NO_BREAK_SPACE
+        : undefined;
+    const number = formatNumber(
+      padFraction(amount, precision),
+      locale,
+      groupSeparator,
+    );
     const symbol = getCurrencySymbol(currency, locale);
     if (locale === 'ar') {
       return isolateRtl(number + NO_BREAK_SPACE + symbol);

@@ -23,10 +23,14 @@ export function normalizeDigits(text: string): string {
 }
 
 /** Groups thousands and localizes digits. A decimal string keeps its fraction unchanged. */
-export function formatNumber(value: number | string, locale: Locale): string {
-  const { group, decimal } = SEPARATORS[locale];
+export function formatNumber(
+  value: number | string,
+  locale: Locale,
+  groupSeparator = SEPARATORS[locale].group,
+): string {
+  const { decimal } = SEPARATORS[locale];
   const [integer = '', fraction] = String(value).split('.');
-  const groupedInteger = integer.replace(/\B(?=(\d{3})+$)/g, group);
+  const groupedInteger = integer.replace(/\B(?=(\d{3})+$)/g, groupSeparator);
   return localizeDigits(
     fraction ? groupedInteger + decimal + fraction : groupedInteger,
     locale,

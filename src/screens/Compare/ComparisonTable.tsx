@@ -136,6 +136,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
     backgroundColor: colors.surface,
   },
-  buttons: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.md },
+  buttons: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.sm },
   button: { flex: 1, paddingHorizontal: spacing.xxs },
 }));

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { useIsCompactWindow } from '../../../libs/hooks/useIsCompactWindow';
 import { createStyles, radius, sizes, spacing } from '../../../libs/theme';
 import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
-
-/** Below this window width, four tabs fit only with less padding. */
-const COMPACT_WIDTH = 360;
 
 interface Tab<Value> {
   value: Value;
@@ -28,7 +26,7 @@ export function UnderlineTabs<Value extends string>({
   onChange,
 }: UnderlineTabsProps<Value>): ReactElement {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  const isCompact = useIsCompactWindow();
 
   return (
     <View role="tablist" style={styles.bar}>
