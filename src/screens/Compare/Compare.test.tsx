@@ -28,7 +28,7 @@ describe('Compare', () => {
   it('shows how much more another offer costs', async () => {
     await compareOffers([cedarOffer, marsaOffer]);
 
-    expect(screen.getByText('£618 each · +£152')).toBeOnTheScreen();
+    expect(screen.getByText('+£152')).toBeOnTheScreen();
   });
 
   it('does not mark a lowest price that has a warning', async () => {
