@@ -16,6 +16,7 @@ import (
 	"safarsouq/server/internal/app"
 	"safarsouq/server/internal/auth"
 	"safarsouq/server/internal/config"
+	"safarsouq/server/internal/gcpacing"
 )
 
 const usage = `usage: safarsouq COMMAND
@@ -36,6 +37,7 @@ var commands = map[string]command{
 }
 
 func main() {
+	gcpacing.Start()
 	if err := runCommand(os.Args[1:]); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)

@@ -78,7 +78,7 @@ func registerCodecs(_ context.Context, connection *pgx.Conn) error {
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	// uuid.UUID passes itself to the driver as text. Converting that to binary took 5 to 8% of a write's CPU time.
+	// uuid.UUID passes itself to the driver as text, which pgx would otherwise convert to binary on every call.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "uuid",
 		OID:   pgtype.UUIDOID,

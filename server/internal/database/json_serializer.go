@@ -12,8 +12,7 @@ func init() {
 	schema.RegisterSerializer("json", jsonSerializer{})
 }
 
-// jsonSerializer is GORM's serializer:json with a faster decoder. encoding/json took 16% of the CPU
-// time of listing offers.
+// jsonSerializer is GORM's serializer:json with a faster decoder than encoding/json.
 type jsonSerializer struct {
 	schema.JSONSerializer
 }
@@ -25,5 +24,6 @@ func (s jsonSerializer) Scan(ctx context.Context, field *schema.Field, row refle
 	}
 	fieldValue := field.ReflectValueOf(ctx, row)
 	fieldValue.SetZero()
-	return sonic.ConfigStd.Unmarshal(encoded, fieldValue.Addr().Interface())
+	// PostgreSQL has validated the strings, and they can share the one copy that sonic makes of encoded.
+	return sonic.Unmarshal(encoded, fieldValue.Addr().Interface())
 }

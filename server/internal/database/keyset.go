@@ -54,7 +54,7 @@ func (k Keyset[Row]) FindPage(query *gorm.DB, limit *int, encodedCursor *string)
 	}
 
 	// The extra row shows whether another page exists.
-	var rows []Row
+	rows := make([]Row, 0, pageSize+1)
 	order := fmt.Sprintf("%s %s, %s %s", k.TimeColumn, direction, k.IDColumn, direction)
 	if err := query.Order(order).Clauses(literalLimit(pageSize + 1)).Find(&rows).Error; err != nil {
 		return Page[Row]{}, fmt.Errorf("find page ordered by %s: %w", order, err)

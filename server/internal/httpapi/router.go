@@ -8,6 +8,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
+	"github.com/oapi-codegen/runtime"
 	"gorm.io/gorm"
 
 	"safarsouq/server/api"
@@ -32,6 +33,7 @@ type Dependencies struct {
 
 func init() {
 	gin.SetMode(gin.ReleaseMode)
+	runtime.SetJSONCodec(jsonCodec{})
 }
 
 // NewRouter returns the server's HTTP handler.

@@ -94,7 +94,7 @@ func (o Offer) toResponse(trip Trip, now time.Time) api.Offer {
 		Status:            o.Status,
 		Version:           o.Version,
 		Changes:           []api.OfferChange{},
-		Warnings:          o.ListWarnings(trip),
+		Warnings:          o.listWarningsForLegs(legs, trip),
 		IsExpired:         o.IsExpired(now),
 		AllowedActions:    []api.OfferAction{},
 		CreatedAt:         o.CreatedAt,

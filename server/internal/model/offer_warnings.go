@@ -10,7 +10,10 @@ import (
 // ListWarnings returns how the terms differ from trip, and what makes their connections hard. The
 // trip of a pool has no dates or hotel stars, so those are compared for each member only.
 func (t OfferTerms) ListWarnings(trip Trip) []api.OfferWarning {
-	legs := t.Segments.Legs()
+	return t.listWarningsForLegs(t.Segments.Legs(), trip)
+}
+
+func (t OfferTerms) listWarningsForLegs(legs []api.Leg, trip Trip) []api.OfferWarning {
 	warnings := []api.OfferWarning{}
 	addIf := func(applies bool, warning api.OfferWarning) {
 		if applies {

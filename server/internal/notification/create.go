@@ -14,12 +14,11 @@ import (
 // Draft describes a notification to create. At least one of its four resource ids must be set. The
 // JSON names are the columns of jsonb_to_recordset in insertDraftsSQL.
 type Draft struct {
-	Type api.NotificationType `json:"type"`
-	// RecipientID is the id of a user, or the id of an agency to reach its agent.
-	RecipientID uuid.UUID  `json:"recipient_id"`
-	RequestID   *uuid.UUID `json:"request_id"`
-	OfferID     *uuid.UUID `json:"offer_id"`
-	BookingID   *uuid.UUID `json:"booking_id"`
+	Type        api.NotificationType `json:"type"`
+	RecipientID uuid.UUID            `json:"recipient_id"`
+	RequestID   *uuid.UUID           `json:"request_id"`
+	OfferID     *uuid.UUID           `json:"offer_id"`
+	BookingID   *uuid.UUID           `json:"booking_id"`
 	// AgencyID is the agency whose name the notification shows.
 	AgencyID    *uuid.UUID `json:"agency_id"`
 	Origin      string     `json:"origin,omitempty"`
@@ -33,8 +32,8 @@ type draftRecord struct {
 	Category category  `json:"category"`
 }
 
-// One statement resolves the recipients, applies their settings and inserts, because every offer
-// and message pays for each round trip made here.
+// One statement applies the recipients' settings and inserts, because every offer and message pays
+// for each round trip made here. The planner expects 100 drafts; LIMIT keeps it from scanning users.
 const insertDraftsSQL = `
 INSERT INTO notifications (id, user_id, type, category, request_id, offer_id, booking_id, agency_id,
 	origin, destination, price, is_email_pending, created_at)
@@ -42,7 +41,7 @@ SELECT drafts.id, users.id, type, category, request_id, offer_id, booking_id, dr
 	origin, destination, price, users.notify_email, ?
 FROM jsonb_to_recordset(?) AS drafts (id uuid, recipient_id uuid, type text, category text, request_id uuid,
 	offer_id uuid, booking_id uuid, agency_id uuid, origin text, destination text, price jsonb)
-JOIN users ON users.id = recipient_id OR users.agency_id = recipient_id
+CROSS JOIN LATERAL (SELECT * FROM users WHERE users.id = recipient_id LIMIT 1) AS users
 WHERE users.deletion_requested_at IS NULL AND ` + isCategoryEnabledSQL + `
 RETURNING id, user_id`
 
@@ -61,7 +60,7 @@ func Create(tx *gorm.DB, drafts ...Draft) ([]model.Event, error) {
 		return nil, fmt.Errorf("encode %d notification drafts: %w", len(drafts), err)
 	}
 
-	var created []model.Notification
+	created := make([]model.Notification, 0, len(drafts))
 	if err := tx.Raw(insertDraftsSQL, tx.NowFunc(), string(recordsJSON)).Find(&created).Error; err != nil {
 		return nil, fmt.Errorf("insert %d notification drafts: %w", len(drafts), err)
 	}
