@@ -22,7 +22,7 @@ const (
 
 var upgrader = websocket.Upgrader{
 	// Commands are short, and an idle socket needs no write buffer.
-	ReadBufferSize:  512,
+	ReadBufferSize:  256,
 	WriteBufferPool: &sync.Pool{},
 	// A socket authenticates with a message and not a cookie, so another origin gains nothing.
 	CheckOrigin: func(*http.Request) bool { return true },

@@ -2,6 +2,7 @@
 package realtime
 
 import (
+	"slices"
 	"sync"
 
 	"github.com/google/uuid"
@@ -9,20 +10,18 @@ import (
 	"safarsouq/server/internal/model"
 )
 
-type socketSet map[*socket]struct{}
-
-// socketIndex groups sockets by a key, and holds no empty group.
-type socketIndex[Key comparable] map[Key]socketSet
+// socketIndex groups sockets by a key, and holds no empty group. Most groups have one member, for
+// which a slice is much smaller than a map.
+type socketIndex[Key comparable] map[Key][]*socket
 
 func (i socketIndex[Key]) add(key Key, member *socket) {
-	if i[key] == nil {
-		i[key] = socketSet{}
+	if !slices.Contains(i[key], member) {
+		i[key] = append(i[key], member)
 	}
-	i[key][member] = struct{}{}
 }
 
 func (i socketIndex[Key]) remove(key Key, member *socket) {
-	delete(i[key], member)
+	i[key] = slices.DeleteFunc(i[key], func(other *socket) bool { return other == member })
 	if len(i[key]) == 0 {
 		delete(i, key)
 	}
@@ -31,7 +30,7 @@ func (i socketIndex[Key]) remove(key Key, member *socket) {
 // Hub tracks this instance's sockets. It does no network I/O while it holds its lock.
 type Hub struct {
 	mutex         sync.RWMutex
-	sockets       socketSet
+	sockets       map[*socket]struct{}
 	socketsByRoom socketIndex[string]
 	socketsByUser socketIndex[uuid.UUID]
 	isClosed      bool
@@ -40,7 +39,7 @@ type Hub struct {
 
 // NewHub returns a hub without sockets.
 func NewHub() *Hub {
-	return &Hub{sockets: socketSet{}, socketsByRoom: socketIndex[string]{}, socketsByUser: socketIndex[uuid.UUID]{}}
+	return &Hub{sockets: map[*socket]struct{}{}, socketsByRoom: socketIndex[string]{}, socketsByUser: socketIndex[uuid.UUID]{}}
 }
 
 // Publish queues each event for the sockets in its room.
@@ -53,7 +52,7 @@ func (h *Hub) Publish(events ...model.Event) {
 			continue
 		}
 		message := encodeJSON(event)
-		for subscriber := range subscribers {
+		for _, subscriber := range subscribers {
 			subscriber.send(message)
 		}
 	}
@@ -63,7 +62,7 @@ func (h *Hub) Publish(events ...model.Event) {
 func (h *Hub) DisconnectUser(userID uuid.UUID) {
 	h.mutex.RLock()
 	defer h.mutex.RUnlock()
-	for member := range h.socketsByUser[userID] {
+	for _, member := range h.socketsByUser[userID] {
 		member.closeAfterFlush()
 	}
 }
