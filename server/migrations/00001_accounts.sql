@@ -60,6 +60,13 @@ CREATE INDEX agencies_submitted_at_idx ON agencies (submitted_at, id);
 CREATE INDEX agencies_licence_key_idx ON agencies (licence_key);
 CREATE INDEX agencies_licence_file_id_idx ON agencies (licence_file_id);
 
+-- Agency search matches substrings. Without fastupdate, no search scans a list of pending entries.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX agencies_search_idx ON agencies USING gin ((legal_name || ' ' || licence_number) gin_trgm_ops)
+    WITH (fastupdate = off);
+CREATE INDEX users_agent_email_search_idx ON users USING gin (email gin_trgm_ops)
+    WITH (fastupdate = off) WHERE agency_id IS NOT NULL;
+
 ALTER TABLE users ADD FOREIGN KEY (agency_id) REFERENCES agencies;
 
 CREATE TABLE agency_decisions (

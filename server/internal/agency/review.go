@@ -2,7 +2,9 @@ package agency
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,6 +14,13 @@ import (
 	"safarsouq/server/internal/market"
 	"safarsouq/server/internal/model"
 )
+
+// Each branch of the UNION uses a trigram index. With OR, PostgreSQL reads every agency.
+const matchesSearchSQL = `agencies.id IN (
+	SELECT id FROM agencies WHERE legal_name || ' ' || licence_number ILIKE @pattern
+	UNION SELECT agency_id FROM users WHERE agency_id IS NOT NULL AND email ILIKE @pattern)`
+
+var likeEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
 
 // ListAgencies returns one page of agencies for a reviewer. Pending ones are a queue, oldest first;
 // any other list is newest first.
@@ -24,7 +33,7 @@ func (s *Service) ListAgencies(ctx context.Context, actor model.Actor, params ap
 		query = query.Where("status = ?", *params.Status)
 	}
 	if search := model.TrimOptionalText(params.Search); search != nil {
-		query = query.Where("strpos(lower(concat_ws(' ', legal_name, licence_number, users.email)), lower(?)) > 0", *search)
+		query = query.Where(matchesSearchSQL, sql.Named("pattern", "%"+likeEscaper.Replace(*search)+"%"))
 	}
 	order := database.Keyset[model.Agency]{
 		TimeColumn: "submitted_at",

@@ -46,16 +46,28 @@ func TestListAgencies_SearchesNameAndLicenceNumberAsLiteralText(t *testing.T) {
 	server.RegisterAgency(withLegalName("Al Noor Travel"), withLicenceNumber("DXB-784512"))
 	server.RegisterAgency(withLegalName("100% Sun'n'Sea"))
 	server.RegisterAgency(withLegalName("وكالة النجم"))
+	server.RegisterAgency(withLegalName(`Air_Sea\Land`))
 	expectedBySearch := map[string]string{
 		"NOOR":    "Al Noor Travel",
 		"dxb-784": "Al Noor Travel",
 		"%":       "100% Sun'n'Sea",
+		"_":       `Air_Sea\Land`,
+		`\`:       `Air_Sea\Land`,
 		"'":       "100% Sun'n'Sea",
 		"النجم":   "وكالة النجم",
 	}
 	for search, expected := range expectedBySearch {
 		assert.Equal(t, []string{expected}, listLegalNames(server, "search="+url.QueryEscape(search)), search)
 	}
+}
+
+func TestListAgencies_SearchesEmailOfAgent(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	server.RegisterAgency(withLegalName("Other"))
+	agent := server.RegisterAgency(withLegalName("Expected"))
+
+	assert.Equal(t, []string{"Expected"}, listLegalNames(server, "search="+url.QueryEscape(agent.User.Email)))
 }
 
 func TestGetAgencyReview_ListsAgenciesWithSameLicenceNumber(t *testing.T) {
