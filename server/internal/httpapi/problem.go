@@ -24,6 +24,7 @@ var (
 	errClientClosed     = apperror.New(statusClientClosedRequest, api.ProblemCodeUnavailable, "client closed the request")
 	errInternal         = apperror.New(http.StatusInternalServerError, api.ProblemCodeInternal, "internal error")
 	errUnavailable      = apperror.New(http.StatusServiceUnavailable, api.ProblemCodeUnavailable, "database is unavailable")
+	errTimeout          = apperror.New(http.StatusServiceUnavailable, api.ProblemCodeUnavailable, "call exceeded its timeout of %s", handlerTimeout)
 )
 
 // writeProblem ends the request with the RFC 9457 problem for err, and passes err to the access log.
@@ -66,8 +67,10 @@ func toAppError(c *gin.Context, err error) *apperror.Error {
 		return appError
 	case c.Request.Context().Err() != nil:
 		return errClientClosed
-	case database.IsUnavailable(err), errors.Is(err, context.DeadlineExceeded):
+	case database.IsUnavailable(err):
 		return errUnavailable
+	case errors.Is(err, context.DeadlineExceeded):
+		return errTimeout
 	default:
 		return errInternal
 	}
