@@ -4,7 +4,6 @@ package account
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/nyaruka/phonenumbers"
 	"gorm.io/gorm"
@@ -80,7 +79,7 @@ func (s *Service) updateUser(ctx context.Context, actor model.Actor, applyChange
 // parsePhone returns text in E.164 form, or nil if it is blank. A number without a country calling
 // code belongs to country.
 func parsePhone(text *string, country string, fieldErrors *apperror.FieldErrors) *string {
-	if text == nil || strings.TrimSpace(*text) == "" {
+	if model.TrimOptionalText(text) == nil {
 		return nil
 	}
 	number, err := phonenumbers.Parse(*text, country)

@@ -98,13 +98,6 @@ func propagateStatus(tx *gorm.DB, agency model.Agency, agentID uuid.UUID) (event
 	return slices.Concat(newStatusEvents(agency.ID, agentID), events, notificationEvents), err
 }
 
-func updateAgency(tx *gorm.DB, agency model.Agency) error {
-	if err := tx.Select("*").Updates(&agency).Error; err != nil {
-		return fmt.Errorf("update agency %s: %w", agency.ID, err)
-	}
-	return nil
-}
-
 func newStatusEvents(agencyID, agentID uuid.UUID) []model.Event {
 	return model.NewEvents(api.RealtimeEventTypeAgencyStatus, agencyID, model.UserRoom(agentID))
 }

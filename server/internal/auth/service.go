@@ -7,7 +7,6 @@ import (
 	"fmt"
 
 	"github.com/coreos/go-oidc/v3/oidc"
-	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
@@ -61,15 +60,4 @@ func NewService(
 		idTokenVerifier:   oidc.NewVerifier(google.Issuer, keySet, &oidc.Config{SkipClientIDCheck: true}),
 		dummyPasswordHash: dummyPasswordHash,
 	}, nil
-}
-
-// DeleteCredentials removes every means of signing in as the user, and invalidates the issued
-// tokens. The caller disconnects the user's sockets after the commit.
-func DeleteCredentials(tx *gorm.DB, userID uuid.UUID) error {
-	for _, table := range []any{&emailCode{}, &googleIdentity{}} {
-		if err := tx.Delete(table, "user_id = ?", userID).Error; err != nil {
-			return fmt.Errorf("delete credentials of user %s: %w", userID, err)
-		}
-	}
-	return replacePassword(tx, userID, nil)
 }

@@ -2,7 +2,6 @@ package auth
 
 import (
 	"context"
-	"strings"
 
 	"gorm.io/gorm"
 
@@ -28,9 +27,10 @@ func (s *Service) SignUp(ctx context.Context, input api.SignUpInput) (api.Sessio
 
 // CreateReviewer creates a reviewer who can sign in at once. No route calls it.
 func (s *Service) CreateReviewer(ctx context.Context, email, name, password string) (api.User, error) {
-	name = strings.TrimSpace(name)
-	if name == "" {
-		return api.User{}, apperror.NewInvalidField("name", api.FieldErrorCodeRequired)
+	var fieldErrors apperror.FieldErrors
+	name = fieldErrors.RequireText("name", name)
+	if err := fieldErrors.Err(); err != nil {
+		return api.User{}, err
 	}
 	user, err := s.newPasswordUser(api.RoleReviewer, email, password, api.LocaleEn)
 	if err != nil {

@@ -3,7 +3,6 @@ package booking
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -26,9 +25,10 @@ RETURNING *`
 func (s *Service) SendMessage(
 	ctx context.Context, actor model.Actor, bookingID uuid.UUID, input api.MessageInput, idempotencyKey *string,
 ) (api.Message, error) {
-	text := strings.TrimSpace(input.Text)
-	if text == "" {
-		return api.Message{}, apperror.NewInvalidField("text", api.FieldErrorCodeRequired)
+	var fieldErrors apperror.FieldErrors
+	text := fieldErrors.RequireText("text", input.Text)
+	if err := fieldErrors.Err(); err != nil {
+		return api.Message{}, err
 	}
 	var message model.Message
 	err := database.RunTransaction(ctx, s.db, s.publisher, func(tx *gorm.DB) ([]model.Event, error) {

@@ -2,7 +2,6 @@ package booking
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -18,9 +17,10 @@ import (
 func (s *Service) UpdatePaymentInstructions(
 	ctx context.Context, actor model.Actor, bookingID uuid.UUID, input api.PaymentInstructionsInput,
 ) (api.Booking, error) {
-	instructions := strings.TrimSpace(input.PaymentInstructions)
-	if instructions == "" {
-		return api.Booking{}, apperror.NewInvalidField("paymentInstructions", api.FieldErrorCodeRequired)
+	var fieldErrors apperror.FieldErrors
+	instructions := fieldErrors.RequireText("paymentInstructions", input.PaymentInstructions)
+	if err := fieldErrors.Err(); err != nil {
+		return api.Booking{}, err
 	}
 	err := database.RunTransaction(ctx, s.db, s.publisher, func(tx *gorm.DB) ([]model.Event, error) {
 		booking, err := lockBookingForAction(tx, actor, bookingID, api.BookingActionEditPaymentInstructions)

@@ -2,21 +2,13 @@ package httpapi
 
 import (
 	"context"
-	"slices"
 	"strings"
 
 	"github.com/gin-gonic/gin"
 
 	"safarsouq/server/internal/auth"
 	"safarsouq/server/internal/model"
-	"safarsouq/server/internal/ratelimit"
 )
-
-// rateLimitedOperationIDs are the operations that check a credential or send a code.
-var rateLimitedOperationIDs = []string{
-	"signUp", "signIn", "signInWithGoogle", "sendGoogleLinkCode", "sendVerificationCode",
-	"verifyEmail", "sendPasswordResetCode", "resetPassword", "changePassword",
-}
 
 type actorContextKey struct{}
 
@@ -38,16 +30,5 @@ func authenticateRequest(operations operationIndex, authService *auth.Service) g
 			return
 		}
 		c.Request = c.Request.WithContext(context.WithValue(c.Request.Context(), actorContextKey{}, actor))
-	}
-}
-
-func limitAddress(operations operationIndex, limiter *ratelimit.Limiter) gin.HandlerFunc {
-	return func(c *gin.Context) {
-		if !slices.Contains(rateLimitedOperationIDs, operations.findOperation(c).OperationID) {
-			return
-		}
-		if err := limiter.CountAttempt(c.Request.Context(), c.ClientIP()); err != nil {
-			writeProblem(c, err)
-		}
 	}
 }

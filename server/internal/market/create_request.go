@@ -33,7 +33,7 @@ func (s *Service) CreateTripRequest(
 		if input.Currency != nil {
 			tripRequest.Currency = *input.Currency
 		}
-		fieldErrors := slices.Concat(tripRequest.Validate(tx.NowFunc()), tripRequest.RequireHotelNeeds())
+		fieldErrors := slices.Concat(tripRequest.Validate(tx.NowFunc()), tripRequest.ValidateHotelNeeds())
 		if !model.IsCurrency(tripRequest.Currency) {
 			fieldErrors.Add("currency", api.FieldErrorCodeUnknownCurrency)
 		}

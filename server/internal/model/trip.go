@@ -88,8 +88,8 @@ func (t Trip) Validate(now time.Time) (fieldErrors apperror.FieldErrors) {
 	return fieldErrors
 }
 
-// RequireHotelNeeds checks that a trip with a hotel states its stars and rooms.
-func (t Trip) RequireHotelNeeds() (fieldErrors apperror.FieldErrors) {
+// ValidateHotelNeeds checks that a trip with a hotel states its stars and rooms.
+func (t Trip) ValidateHotelNeeds() (fieldErrors apperror.FieldErrors) {
 	if t.TripType != api.TripTypeFlightsHotel {
 		return nil
 	}
