@@ -33,7 +33,7 @@ func runTurns(t *testing.T, agencies *simulation.Agencies, turnCount int) {
 	}
 }
 
-func TestAgencies_EachAnswerANewRequestAndOneRevises(t *testing.T) {
+func TestAgencies_EachAnswerNewRequestAndOneRevises(t *testing.T) {
 	server := testserver.New(t)
 	agencies, traveller := createTwoAgencies(t, server), server.CreateTraveller()
 	tripRequest := traveller.PostTripRequest()
@@ -43,7 +43,7 @@ func TestAgencies_EachAnswerANewRequestAndOneRevises(t *testing.T) {
 	assert.ElementsMatch(t, []int{1, 2}, model.MapSlice(traveller.ListOffers(tripRequest), func(offer api.Offer) int { return offer.Version }))
 }
 
-func TestAgencies_IgnoreARequestThatPredatesThem(t *testing.T) {
+func TestAgencies_IgnoreRequestThatPredatesThem(t *testing.T) {
 	server := testserver.New(t)
 	traveller := server.CreateTraveller()
 	tripRequest := traveller.PostTripRequest()
@@ -53,7 +53,7 @@ func TestAgencies_IgnoreARequestThatPredatesThem(t *testing.T) {
 	assert.Empty(t, traveller.ListOffers(tripRequest))
 }
 
-func TestAgencies_AnswerAnOlderPoolThatReachesTwoMembers(t *testing.T) {
+func TestAgencies_AnswerOlderPoolThatReachesTwoMembers(t *testing.T) {
 	server := testserver.New(t)
 	traveller := server.CreateTraveller()
 	tripRequest := traveller.PostTripRequest(testserver.InPool)
@@ -65,7 +65,7 @@ func TestAgencies_AnswerAnOlderPoolThatReachesTwoMembers(t *testing.T) {
 	assert.Len(t, traveller.ListOffers(tripRequest), 2)
 }
 
-func TestNewOffer_IsValidForASameDayHotelTripOnUnusualRoutes(t *testing.T) {
+func TestNewOffer_IsValidForSameDayHotelTripOnUnusualRoutes(t *testing.T) {
 	server := testserver.New(t)
 	traveller, agent := server.CreateTraveller(), server.CreateVerifiedAgency()
 	for index, route := range [][2]string{{"AKL", "PPT"}, {"DXB", "SHJ"}, {"LHR", "SYD"}, {"SCL", "NRT"}, {"RUH", "JED"}} {

@@ -32,7 +32,15 @@ func TestListDeletionRequests_ListsEarliestDeadlineFirst(t *testing.T) {
 
 	require.Len(t, requests, 2)
 	assert.Equal(t, first.User.Email, requests[0].Email)
-	assert.Equal(t, testserver.StartTime.Add(deletionDeadline), requests[0].DeadlineAt)
+}
+
+func TestListDeletionRequests_SetsDeadline30DaysAfterRequest(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+
+	deleteAccount(server.CreateTraveller())
+
+	assert.Equal(t, testserver.StartTime.Add(deletionDeadline), listDeletionRequests(server)[0].DeadlineAt)
 }
 
 func TestCompleteDeletion_RemovesDataAtOnce(t *testing.T) {

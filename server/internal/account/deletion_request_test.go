@@ -100,7 +100,7 @@ func TestRequestDeletion_ClosesSockets(t *testing.T) {
 	socket.WaitForClose()
 }
 
-func TestRequestDeletion_TakesOpenRequestsOffMarket(t *testing.T) {
+func TestRequestDeletion_RemovesOpenRequestsFromMarket(t *testing.T) {
 	t.Parallel()
 	fixture := testserver.New(t).CreateOfferFixture()
 
@@ -138,6 +138,15 @@ func TestRequestDeletion_HidesAgencyFromReviewers(t *testing.T) {
 	deleteAccount(agent)
 
 	assert.Empty(t, testserver.Decode[api.AgencyPage](reviewer.Get("/agencies")).Items)
+}
+
+func TestRequestDeletion_PreventsReinstatementOfAgency(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	agent, reviewer := server.CreateVerifiedAgency(), server.CreateReviewer()
+
+	deleteAccount(agent)
+
 	reviewer.SendDecision(agent, api.AgencyStatusVerified).RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)
 }
 

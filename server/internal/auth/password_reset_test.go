@@ -101,7 +101,7 @@ func TestResetPassword_AcceptsCodeOnce(t *testing.T) {
 
 	responses := testserver.RunConcurrently(sendReset, sendReset)
 
-	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusBadRequest}, []int{responses[0].Status, responses[1].Status})
+	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusBadRequest}, testserver.ListStatuses(responses))
 }
 
 func TestResetPassword_RejectsVerificationCode(t *testing.T) {

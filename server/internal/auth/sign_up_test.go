@@ -105,5 +105,5 @@ func TestSignUp_CreatesOneAccountForConcurrentCalls(t *testing.T) {
 
 	responses := testserver.RunConcurrently(sendSignUp, sendSignUp)
 
-	assert.ElementsMatch(t, []int{http.StatusCreated, http.StatusBadRequest}, []int{responses[0].Status, responses[1].Status})
+	assert.ElementsMatch(t, []int{http.StatusCreated, http.StatusBadRequest}, testserver.ListStatuses(responses))
 }

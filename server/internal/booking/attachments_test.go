@@ -42,7 +42,7 @@ func TestUploadAttachment_StoresOneFileForRetry(t *testing.T) {
 	assert.Len(t, server.ListStoredFiles(), 1)
 }
 
-func TestUploadAttachment_RejectsThirtyFirstFile(t *testing.T) {
+func TestUploadAttachment_Rejects31stFile(t *testing.T) {
 	t.Parallel()
 	booking := testserver.New(t).CreateBooking()
 	for range 30 {
@@ -52,6 +52,14 @@ func TestUploadAttachment_RejectsThirtyFirstFile(t *testing.T) {
 	problem := booking.UploadPDF(booking.Traveller).RequireProblem(http.StatusConflict, api.ProblemCodeAttachmentLimit)
 
 	assert.Equal(t, new(30), problem.Limit)
+}
+
+func TestUploadAttachment_RejectsCancelledBooking(t *testing.T) {
+	t.Parallel()
+	booking := testserver.New(t).CreateBooking()
+	booking.ApplyStatuses(api.BookingStatusCancelled)
+
+	booking.UploadPDF(booking.Agent).RequireProblem(http.StatusConflict, api.ProblemCodeInvalidTransition)
 }
 
 func TestDownloadAttachment_ReturnsContentToOtherParty(t *testing.T) {

@@ -109,7 +109,13 @@ func TestListMessages_ContinuesFromCursorDespiteNewMessage(t *testing.T) {
 	lastPage := listMessages(booking, booking.Traveller, "limit=2&cursor="+*firstPage.NextCursor)
 
 	assert.Equal(t, []string{"two", "one"}, listTexts(lastPage))
-	assert.Nil(t, lastPage.NextCursor)
+}
+
+func TestListMessages_OmitsCursorOnLastPage(t *testing.T) {
+	t.Parallel()
+	booking := createBookingWithAgentMessages(t, "one", "two")
+
+	assert.Nil(t, listMessages(booking, booking.Traveller, "limit=2").NextCursor)
 }
 
 func TestListMessages_RejectsMalformedCursor(t *testing.T) {
@@ -127,7 +133,7 @@ func TestUnreadMessageCount_ExcludesOwnMessages(t *testing.T) {
 	assert.Zero(t, listBookings(booking.Agent)[0].UnreadMessageCount)
 }
 
-func TestMarkMessagesRead_NeverMovesBack(t *testing.T) {
+func TestMarkMessagesRead_IgnoresLowerSequence(t *testing.T) {
 	t.Parallel()
 	booking := createBookingWithAgentMessages(t, "one", "two", "three")
 

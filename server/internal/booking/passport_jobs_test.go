@@ -23,7 +23,7 @@ func createBookingDueForRemoval(server *testserver.Server) testserver.BookingFix
 	return booking
 }
 
-func TestPassportRetention_EndsThirtyDaysAfterLastFlightOfUnfinishedBooking(t *testing.T) {
+func TestPassportRetention_Ends30DaysAfterLastFlightOfUnfinishedBooking(t *testing.T) {
 	t.Parallel()
 	booking := testserver.New(t).CreateBooking()
 
@@ -32,7 +32,7 @@ func TestPassportRetention_EndsThirtyDaysAfterLastFlightOfUnfinishedBooking(t *t
 	assert.Equal(t, booking.TripRequest.ReturnDate.Add(30*day), getRemovalTime(booking))
 }
 
-func TestPassportRetention_EndsThirtyDaysAfterCancellation(t *testing.T) {
+func TestPassportRetention_Ends30DaysAfterCancellation(t *testing.T) {
 	t.Parallel()
 	booking := testserver.New(t).CreateBooking()
 
@@ -74,11 +74,20 @@ func TestGetPassports_RefusesExpiredPassportsBeforeJobRuns(t *testing.T) {
 func TestRemoveExpiredPassports_DeletesRecords(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	booking := createBookingDueForRemoval(server)
+	createBookingDueForRemoval(server)
 
 	server.RunJobs()
 
 	assert.NotContains(t, server.DumpDatabase(), "passport_records")
+}
+
+func TestRemoveExpiredPassports_ReportsTimeOfRemoval(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	booking := createBookingDueForRemoval(server)
+
+	server.RunJobs()
+
 	assert.Equal(t, new(server.Clock.Now()), booking.GetAs(booking.Traveller).PassportAccess.RemovedAt)
 }
 

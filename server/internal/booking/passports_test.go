@@ -98,7 +98,7 @@ func TestCorrectPassports_RejectsTicketedBooking(t *testing.T) {
 	correctFirstNumber(booking, "AB123456").RequireProblem(http.StatusConflict, api.ProblemCodeInvalidTransition)
 }
 
-func TestPassports_AppearNowhereButInTheirOwnResponse(t *testing.T) {
+func TestPassports_AppearOnlyInPassportResponse(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	traveller, agent := server.CreateTraveller(), server.CreateVerifiedAgency()

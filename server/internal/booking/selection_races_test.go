@@ -31,14 +31,14 @@ var conflictingWrites = map[string]conflictingWrite{
 	},
 	"withdrawal": {
 		send: func(fixture testserver.OfferFixture, _ *testserver.Client) *testserver.Response {
-			return fixture.Agent.Post("/offers/"+fixture.Offer.ID.String()+"/withdraw", nil)
+			return fixture.Agent.SendWithdrawal(fixture.Offer)
 		},
 		selectionCode:        api.ProblemCodeOfferWithdrawn,
 		statusAfterSelection: http.StatusConflict,
 	},
 	"cancellation": {
 		send: func(fixture testserver.OfferFixture, _ *testserver.Client) *testserver.Response {
-			return fixture.Traveller.Post("/requests/"+fixture.TripRequest.ID.String()+"/cancel", nil)
+			return fixture.Traveller.SendCancellation(fixture.TripRequest)
 		},
 		selectionCode:        api.ProblemCodeRequestCancelled,
 		statusAfterSelection: http.StatusConflict,
@@ -52,7 +52,7 @@ var conflictingWrites = map[string]conflictingWrite{
 	},
 }
 
-func TestSelectOffer_NamesWriteThatPrecededIt(t *testing.T) {
+func TestSelectOffer_RejectsSelectionAfterConflictingWrite(t *testing.T) {
 	t.Parallel()
 	for name, write := range conflictingWrites {
 		t.Run(name, func(t *testing.T) {
@@ -108,7 +108,7 @@ func TestSelectOffer_GivesOneBookingToConcurrentSelections(t *testing.T) {
 			func() *testserver.Response { return fixture.Traveller.SendSelection(otherOffer) },
 		)
 
-		assert.ElementsMatch(t, []int{http.StatusCreated, http.StatusConflict}, []int{responses[0].Status, responses[1].Status})
+		assert.ElementsMatch(t, []int{http.StatusCreated, http.StatusConflict}, testserver.ListStatuses(responses))
 		assert.Len(t, listBookings(fixture.Traveller), 1)
 	}
 }

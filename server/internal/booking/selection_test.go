@@ -26,6 +26,14 @@ func TestSelectOffer_CreatesBookingAwaitingPayment(t *testing.T) {
 	booking := testserver.Decode[api.Booking](fixture.Traveller.SendSelection(fixture.Offer))
 
 	assert.Equal(t, api.BookingStatusAwaitingPayment, booking.Status)
+}
+
+func TestSelectOffer_CopiesOfferPriceToBooking(t *testing.T) {
+	t.Parallel()
+	fixture := testserver.New(t).CreateOfferFixture()
+
+	booking := testserver.Decode[api.Booking](fixture.Traveller.SendSelection(fixture.Offer))
+
 	assert.Equal(t, api.Money{Amount: "1200.00", Currency: "GBP"}, booking.TotalPrice)
 }
 
@@ -86,7 +94,41 @@ func TestSelectOffer_FreezesSnapshotOfPoolOffer(t *testing.T) {
 
 	actual := testserver.Decode[api.Booking](member.Get("/bookings/" + booking.ID.String())).OfferSnapshot
 	assert.Equal(t, booking.OfferSnapshot, actual)
-	assert.Equal(t, "1000.00", actual.TotalPrice)
+}
+
+func TestSelectOffer_BooksPoolMembersOwnTotal(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	member := server.CreateTraveller()
+	server.CreateTraveller().PostTripRequest(testserver.InPool)
+	offer := server.CreateVerifiedAgency().SubmitOffer(member.PostTripRequest(testserver.InPool))
+
+	booking := testserver.Decode[api.Booking](member.SendSelection(offer))
+
+	assert.Equal(t, "1000.00", booking.TotalPrice.Amount)
+}
+
+// sendSelectionAfterWindow selects an offer that is still valid, delay after its window has ended.
+func sendSelectionAfterWindow(server *testserver.Server, delay time.Duration) *testserver.Response {
+	traveller := server.CreateTraveller()
+	tripRequest := traveller.PostTripRequest()
+	offer := server.CreateVerifiedAgency().SubmitOffer(tripRequest, func(input *api.SubmitOfferInput) {
+		input.ValidUntil = tripRequest.WindowEndsAt.Add(delay + day)
+	})
+	server.Clock.Advance(server.Clock.Until(tripRequest.WindowEndsAt) + delay)
+	return traveller.SendSelection(offer)
+}
+
+func TestSelectOffer_AcceptsSelectionWithin7DaysAfterWindow(t *testing.T) {
+	t.Parallel()
+
+	sendSelectionAfterWindow(testserver.New(t), 7*day-time.Second).RequireStatus(http.StatusCreated)
+}
+
+func TestSelectOffer_RejectsSelection7DaysAfterWindow(t *testing.T) {
+	t.Parallel()
+
+	sendSelectionAfterWindow(testserver.New(t), 7*day).RequireProblem(http.StatusConflict, api.ProblemCodeSelectionClosed)
 }
 
 func TestSelectOffer_RejectsExpiredOffer(t *testing.T) {

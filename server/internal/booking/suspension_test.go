@@ -20,7 +20,7 @@ func createSuspendedBooking(server *testserver.Server, statuses ...api.BookingSt
 	return booking
 }
 
-func TestSuspension_ReachesOpenBookingScreen(t *testing.T) {
+func TestSuspension_PublishesAgencyStatusToBookingRoom(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	booking := server.CreateBooking()
@@ -76,11 +76,17 @@ func TestSuspension_KeepsChatOpen(t *testing.T) {
 	booking.SendMessage(booking.Agent, "We are renewing our licence").RequireStatus(http.StatusCreated)
 }
 
-func TestSuspension_LetsAgencyTicketPaidBooking(t *testing.T) {
+func TestSuspension_AllowsAgencyToReadPassportsOfPaidBooking(t *testing.T) {
 	t.Parallel()
 	booking := createSuspendedBooking(testserver.New(t), api.BookingStatusPaid)
 
 	booking.Agent.Get(booking.Path + "/passport").RequireStatus(http.StatusOK)
+}
+
+func TestSuspension_AllowsAgencyToTicketPaidBooking(t *testing.T) {
+	t.Parallel()
+	booking := createSuspendedBooking(testserver.New(t), api.BookingStatusPaid)
+
 	booking.SendStatus(booking.Agent, api.BookingStatusTicketed).RequireStatus(http.StatusOK)
 }
 

@@ -8,10 +8,7 @@ import (
 )
 
 func (w *worker) newOfferInput(tripRequest api.TripRequest) api.SubmitOfferInput {
-	input := testserver.NewOfferInput(tripRequest)
-	input.Segments = input.Segments[:1]
-	input.Segments[0].DepartAt = tripRequest.DepartDate.String() + "T08:00"
-	input.Segments[0].ArriveAt = tripRequest.DepartDate.String() + "T19:00"
+	input := testserver.NewOfferInput(tripRequest, testserver.WithOneWayFlight(tripRequest.DepartDate))
 	price := new(strconv.Itoa(300 + w.random.IntN(900)))
 	if tripRequest.PoolID != nil {
 		input.PerPersonPrice = price
@@ -42,7 +39,7 @@ func (w *worker) recordOffer(response *testserver.Response, agent *testserver.Cl
 
 func (w *worker) withdrawOffer() bool {
 	offer := w.offers.pickItem(w.random)
-	return w.checkAccepted(offer.agent.Post("/offers/"+offer.ID.String()+"/withdraw", nil))
+	return w.checkAccepted(offer.agent.SendWithdrawal(offer.Offer))
 }
 
 func (w *worker) deleteAgent() bool {

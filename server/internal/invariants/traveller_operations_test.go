@@ -40,7 +40,7 @@ func (w *worker) createTripRequest(path string) bool {
 
 func (w *worker) cancelTripRequest() bool {
 	posted := w.requests.pickItem(w.random)
-	return w.checkAccepted(posted.traveller.Post("/requests/"+posted.ID.String()+"/cancel", nil))
+	return w.checkAccepted(posted.traveller.SendCancellation(posted.TripRequest))
 }
 
 func (w *worker) selectOffer() bool {

@@ -55,14 +55,14 @@ func TestParse_MeasuresSegmentsAcrossTimeZones(t *testing.T) {
 	}
 }
 
-func TestParse_KeepsAnUnknownAirlineAsTyped(t *testing.T) {
+func TestParse_KeepsUnknownAirlineAsTyped(t *testing.T) {
 	input := newOutbound("LHR", "2027-03-12T09:30", "BAH", "2027-03-12T19:00")
 	input.Airline = "Q0"
 
 	assert.Equal(t, "Q0", mustParse(t, input)[0].Airline)
 }
 
-func TestParse_NamesTheInvalidField(t *testing.T) {
+func TestParse_NamesInvalidField(t *testing.T) {
 	toBahrain := newOutbound("LHR", "2027-03-12T09:30", "BAH", "2027-03-12T19:00")
 	fromBahrain := newReturn("BAH", "2027-03-19T09:00", "LHR", "2027-03-19T13:00")
 	withoutAirline := toBahrain
@@ -121,7 +121,7 @@ func parseOneStopReturnTrip(t *testing.T) itinerary.Itinerary {
 	)
 }
 
-func TestLegs_IncludeLayoversButNotTheStay(t *testing.T) {
+func TestLegs_IncludeLayoversButNotStay(t *testing.T) {
 	expected := []api.Leg{
 		{Direction: "outbound", From: "LHR", To: "DXB", DepartAt: "2027-03-12T13:40", ArriveAt: "2027-03-13T00:40", DurationMinutes: 420, DayOffset: 1},
 		{Direction: "return", From: "DXB", To: "LHR", DepartAt: "2027-03-19T07:45", ArriveAt: "2027-03-19T14:50", DurationMinutes: 665, Stops: 1},
@@ -130,7 +130,7 @@ func TestLegs_IncludeLayoversButNotTheStay(t *testing.T) {
 	assert.Equal(t, expected, parseOneStopReturnTrip(t).Legs())
 }
 
-func TestCountStops_IsTheLargestOfTheLegs(t *testing.T) {
+func TestCountStops_IsLargestOfLegs(t *testing.T) {
 	assert.Equal(t, 1, itinerary.CountStops(parseOneStopReturnTrip(t).Legs()))
 }
 

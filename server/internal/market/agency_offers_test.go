@@ -22,8 +22,8 @@ func TestListAgencyOffers_SplitsOffersByScope(t *testing.T) {
 	withdrawn := s.agent.SubmitOffer(s.traveller.PostTripRequest())
 	selected := s.agent.SubmitOffer(s.traveller.PostTripRequest())
 	live := s.agent.SubmitOffer(s.traveller.PostTripRequest())
-	cancelRequest(s.traveller, s.tripRequest)
-	withdrawOffer(s.agent, withdrawn)
+	s.traveller.SendCancellation(s.tripRequest)
+	s.agent.SendWithdrawal(withdrawn)
 	selectOffer(s.traveller, selected)
 
 	assert.Equal(t, getOfferIDs(live), listAgencyOfferIDs(s.agent, "/offers?scope=live"))
@@ -31,20 +31,20 @@ func TestListAgencyOffers_SplitsOffersByScope(t *testing.T) {
 	assert.Equal(t, getOfferIDs(withdrawn, lost), listAgencyOfferIDs(s.agent, "/offers?scope=ended"))
 }
 
-func TestListAgencyOffers_StaysAvailableToASuspendedAgency(t *testing.T) {
+func TestListAgencyOffers_StaysAvailableToSuspendedAgency(t *testing.T) {
 	s := newScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
 
-	s.suspendAgency()
+	s.ApplyDecisions(s.agent, api.AgencyStatusSuspended)
 
 	assert.Equal(t, getOfferIDs(offer), listAgencyOfferIDs(s.agent, "/offers"))
 }
 
-func TestGetAgencyOffer_AllowsChangesOnlyWhileTheWindowIsOpen(t *testing.T) {
+func TestGetAgencyOffer_AllowsChangesOnlyWhileWindowIsOpen(t *testing.T) {
 	s := newScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
 
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
 	assert.Equal(t, []api.OfferAction{"revise", "withdraw"}, offer.AllowedActions)
 	assert.Empty(t, getAgencyOffer(s.agent, offer).Offer.AllowedActions)

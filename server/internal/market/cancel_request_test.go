@@ -10,43 +10,50 @@ import (
 	"safarsouq/server/internal/testserver"
 )
 
+func TestCancelTripRequest_MarksRequestCancelled(t *testing.T) {
+	s := newScenario(t)
+
+	s.traveller.SendCancellation(s.tripRequest)
+
+	assert.Equal(t, api.TripRequestStatusCancelled, s.getRequest().Status)
+}
+
 func TestCancelTripRequest_MarksLiveOffersLost(t *testing.T) {
 	s := newScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
 
-	cancelRequest(s.traveller, s.tripRequest)
+	s.traveller.SendCancellation(s.tripRequest)
 
 	assert.Equal(t, api.OfferStatusLost, getAgencyOffer(s.agent, offer).Offer.Status)
 }
 
-func TestCancelTripRequest_EndsTheWindow(t *testing.T) {
+func TestCancelTripRequest_EndsWindow(t *testing.T) {
 	s := newScenario(t)
 
-	cancelRequest(s.traveller, s.tripRequest)
+	s.traveller.SendCancellation(s.tripRequest)
 
 	s.sendOffer().RequireProblem(http.StatusConflict, api.ProblemCodeWindowClosed)
 }
 
-func TestCancelTripRequest_CanBeRepeated(t *testing.T) {
+func TestCancelTripRequest_IsIdempotent(t *testing.T) {
 	s := newPoolScenario(t)
 
-	first := testserver.Decode[api.TripRequest](cancelRequest(s.traveller, s.tripRequest))
-	second := testserver.Decode[api.TripRequest](cancelRequest(s.traveller, s.tripRequest))
+	first := testserver.Decode[api.TripRequest](s.traveller.SendCancellation(s.tripRequest))
+	second := testserver.Decode[api.TripRequest](s.traveller.SendCancellation(s.tripRequest))
 
-	assert.Equal(t, api.TripRequestStatusCancelled, first.Status)
 	assert.Equal(t, first, second)
 }
 
-func TestCancelTripRequest_RejectsASelectedRequest(t *testing.T) {
+func TestCancelTripRequest_RejectsSelectedRequest(t *testing.T) {
 	s := newScenario(t)
 	selectOffer(s.traveller, s.agent.SubmitOffer(s.tripRequest))
 
-	cancelRequest(s.traveller, s.tripRequest).RequireProblem(http.StatusConflict, api.ProblemCodeAlreadySelected)
+	s.traveller.SendCancellation(s.tripRequest).RequireProblem(http.StatusConflict, api.ProblemCodeAlreadySelected)
 }
 
-func TestCancelTripRequest_RejectsAnExpiredRequest(t *testing.T) {
+func TestCancelTripRequest_RejectsExpiredRequest(t *testing.T) {
 	s := newScenario(t)
-	s.Clock.Advance(windowLength + selectionLength)
+	s.Clock.Advance(windowDuration + selectionDuration)
 
-	cancelRequest(s.traveller, s.tripRequest).RequireProblem(http.StatusConflict, api.ProblemCodeSelectionClosed)
+	s.traveller.SendCancellation(s.tripRequest).RequireProblem(http.StatusConflict, api.ProblemCodeSelectionClosed)
 }

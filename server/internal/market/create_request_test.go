@@ -14,11 +14,11 @@ import (
 	"safarsouq/server/internal/testserver"
 )
 
-func TestCreateTripRequest_OpensA48HourWindow(t *testing.T) {
+func TestCreateTripRequest_Opens48HourWindow(t *testing.T) {
 	actual := newScenario(t).tripRequest
 
 	assert.Equal(t, api.TripRequestStatusOpen, actual.Status)
-	assert.Equal(t, testserver.StartTime.Add(windowLength), actual.WindowEndsAt)
+	assert.Equal(t, testserver.StartTime.Add(windowDuration), actual.WindowEndsAt)
 }
 
 func TestCreateTripRequest_ReturnsWhatIsStored(t *testing.T) {
@@ -27,13 +27,13 @@ func TestCreateTripRequest_ReturnsWhatIsStored(t *testing.T) {
 	assert.Equal(t, s.tripRequest, s.getRequest())
 }
 
-func TestCreateTripRequest_DefaultsToTheCurrencyOfTheTravellersCountry(t *testing.T) {
+func TestCreateTripRequest_DefaultsToCurrencyOfTravellersCountry(t *testing.T) {
 	traveller := startServer(t).CreateUser(api.RoleTraveller, func(user *model.User) { user.Country = new("KW") })
 
 	assert.Equal(t, "KWD", traveller.PostTripRequest().Currency)
 }
 
-func TestCreateTripRequest_NamesTheInvalidField(t *testing.T) {
+func TestCreateTripRequest_NamesInvalidField(t *testing.T) {
 	server := startServer(t)
 	type input = api.TripRequestInput
 	cases := []struct {
@@ -46,10 +46,8 @@ func TestCreateTripRequest_NamesTheInvalidField(t *testing.T) {
 		{"destination", api.FieldErrorCodeSameAirport, withDestination("LHR")},
 		{"departDate", api.FieldErrorCodeDepartTooSoon, func(i *input) { i.DepartDate = testserver.NewDate(2027, time.January, 9) }},
 		{"departDate", api.FieldErrorCodeDepartTooLate, func(i *input) { i.DepartDate = testserver.NewDate(2027, time.January, 9+361) }},
-		{"returnDate", api.FieldErrorCodeReturnBeforeDepart, func(i *input) { i.ReturnDate = new(testserver.NewDate(2027, time.March, 11)) }},
 		{"adults", api.FieldErrorCodeTooSmall, func(i *input) { i.Adults = 0 }},
 		{"adults", api.FieldErrorCodeTooManyTravellers, func(i *input) { i.Adults, i.Children, i.Infants = 5, 4, 1 }},
-		{"infants", api.FieldErrorCodeTooManyInfants, func(i *input) { i.Infants = 3 }},
 		{"hotelStars", api.FieldErrorCodeRequired, func(i *input) { withHotel(i); i.HotelStars = nil }},
 		{"rooms", api.FieldErrorCodeRequired, func(i *input) { withHotel(i); i.Rooms = nil }},
 		{"rooms", api.FieldErrorCodeTooManyRooms, func(i *input) { withHotel(i); i.Rooms = new(3) }},
@@ -63,6 +61,24 @@ func TestCreateTripRequest_NamesTheInvalidField(t *testing.T) {
 
 		response.RequireFieldError(testCase.field, testCase.code)
 	}
+}
+
+func TestCreateTripRequest_RejectsReturnBeforeDeparture(t *testing.T) {
+	input := testserver.NewTripRequestInput()
+	input.ReturnDate.Time = input.DepartDate.AddDate(0, 0, -1)
+
+	response := startServer(t).CreateTraveller().Post("/requests", input)
+
+	response.RequireFieldError("returnDate", api.FieldErrorCodeReturnBeforeDepart)
+}
+
+func TestCreateTripRequest_RejectsMoreInfantsThanAdults(t *testing.T) {
+	input := testserver.NewTripRequestInput()
+	input.Infants = input.Adults + 1
+
+	response := startServer(t).CreateTraveller().Post("/requests", input)
+
+	response.RequireFieldError("infants", api.FieldErrorCodeTooManyInfants)
 }
 
 func TestCreateTripRequest_AcceptsEachBoundary(t *testing.T) {
@@ -80,7 +96,7 @@ func TestCreateTripRequest_AcceptsEachBoundary(t *testing.T) {
 	}
 }
 
-func TestCreateTripRequest_RejectsADateThatHasBegunAtTheOrigin(t *testing.T) {
+func TestCreateTripRequest_RejectsDateThatHasBegunAtOrigin(t *testing.T) {
 	server := startServer(t)
 	server.Clock.Advance(time.Date(2027, time.January, 9, 22, 0, 0, 0, time.UTC).Sub(testserver.StartTime))
 
@@ -91,7 +107,7 @@ func TestCreateTripRequest_RejectsADateThatHasBegunAtTheOrigin(t *testing.T) {
 	response.RequireFieldError("departDate", api.FieldErrorCodeDepartTooSoon)
 }
 
-func TestCreateTripRequest_AcceptsTheUTCDateWhileItIsTomorrowAtTheOrigin(t *testing.T) {
+func TestCreateTripRequest_AcceptsUTCDateWhileItIsTomorrowAtOrigin(t *testing.T) {
 	server := startServer(t)
 	server.Clock.Advance(time.Date(2027, time.January, 10, 3, 0, 0, 0, time.UTC).Sub(testserver.StartTime))
 
@@ -102,7 +118,7 @@ func TestCreateTripRequest_AcceptsTheUTCDateWhileItIsTomorrowAtTheOrigin(t *test
 	assert.Equal(t, "2027-01-10", actual.DepartDate.String())
 }
 
-func TestCreateTripRequest_KeepsMarkupInTheNoteAsText(t *testing.T) {
+func TestCreateTripRequest_KeepsMarkupInNoteAsText(t *testing.T) {
 	const note = "<b>{{name}}</b> $t(key) 100% ? @now O'Neil\nشكرًا"
 
 	s := newScenario(t, func(input *api.TripRequestInput) { input.Note = new(note) })
@@ -110,14 +126,14 @@ func TestCreateTripRequest_KeepsMarkupInTheNoteAsText(t *testing.T) {
 	assert.Equal(t, new(note), s.getRequest().Note)
 }
 
-func TestCreateTripRequest_DropsHotelNeedsFromAFlightsOnlyTrip(t *testing.T) {
+func TestCreateTripRequest_DropsHotelNeedsFromFlightsOnlyTrip(t *testing.T) {
 	actual := newScenario(t, withHotel, func(input *api.TripRequestInput) { input.TripType = api.TripTypeFlights }).tripRequest
 
 	assert.Nil(t, actual.HotelStars)
 	assert.Nil(t, actual.Rooms)
 }
 
-func TestCreateTripRequest_RequiresAVerifiedEmailAddress(t *testing.T) {
+func TestCreateTripRequest_RequiresVerifiedEmailAddress(t *testing.T) {
 	traveller := startServer(t).CreateUser(api.RoleTraveller, func(user *model.User) { user.EmailVerifiedAt = nil })
 
 	traveller.Post("/requests", testserver.NewTripRequestInput()).RequireProblem(http.StatusForbidden, api.ProblemCodeEmailUnverified)
@@ -129,7 +145,7 @@ func postTripRequests(traveller *testserver.Client, count int) {
 	}
 }
 
-func TestCreateTripRequest_RejectsThe21stOpenRequest(t *testing.T) {
+func TestCreateTripRequest_Rejects21stOpenRequest(t *testing.T) {
 	traveller := startServer(t).CreateTraveller()
 	postTripRequests(traveller, 20)
 
@@ -138,15 +154,15 @@ func TestCreateTripRequest_RejectsThe21stOpenRequest(t *testing.T) {
 	assert.Equal(t, new(20), response.RequireProblem(http.StatusConflict, api.ProblemCodeRequestLimit).Limit)
 }
 
-func TestCreateTripRequest_DoesNotCountPassedWindowsTowardsTheLimit(t *testing.T) {
+func TestCreateTripRequest_DoesNotCountPassedWindowsTowardsLimit(t *testing.T) {
 	s := newScenario(t)
 	postTripRequests(s.traveller, 19)
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
 	s.traveller.Post("/requests", testserver.NewTripRequestInput()).RequireStatus(http.StatusCreated)
 }
 
-func TestCreateTripRequest_HoldsTheLimitUnderConcurrentPosts(t *testing.T) {
+func TestCreateTripRequest_EnforcesLimitUnderConcurrentPosts(t *testing.T) {
 	traveller := startServer(t).CreateTraveller()
 	post := func() *testserver.Response { return traveller.Post("/requests", testserver.NewTripRequestInput()) }
 
@@ -165,7 +181,7 @@ func TestCreateTripRequest_CreatesOneRowForConcurrentRetries(t *testing.T) {
 	assert.Len(t, listIDs(traveller, "/requests"), 1)
 }
 
-func TestCreateTripRequest_ScopesIdempotencyKeysToTheUser(t *testing.T) {
+func TestCreateTripRequest_ScopesIdempotencyKeysToUser(t *testing.T) {
 	server := startServer(t)
 
 	first := server.CreateTraveller().WithIdempotencyKey("key").PostTripRequest()

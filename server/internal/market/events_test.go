@@ -12,13 +12,13 @@ import (
 	"safarsouq/server/internal/testserver"
 )
 
-func TestEvents_FollowAnOffersLifeInTheRequestRoom(t *testing.T) {
+func TestEvents_ReportEachOfferChangeToRequestRoom(t *testing.T) {
 	s := newScenario(t)
 	room := model.TripRequestRoom(s.tripRequest.ID)
 	socket := s.traveller.OpenSocket(room)
 
 	offer := s.agent.SubmitOffer(s.tripRequest)
-	withdrawOffer(s.agent, s.agent.ReviseOffer(offer))
+	s.agent.SendWithdrawal(s.agent.ReviseOffer(offer))
 
 	assert.Equal(t, []model.Event{
 		{Type: "offer.created", Room: room.String(), ResourceID: offer.ID},
@@ -43,7 +43,7 @@ func TestEvents_ReportEachOf50ConcurrentOffers(t *testing.T) {
 	assert.ElementsMatch(t, getOfferIDs(s.listOffers()...), eventOfferIDs)
 }
 
-func TestEvents_ReachTheUserRoomOfEveryoneWhoListsAPoolOffer(t *testing.T) {
+func TestEvents_ReportPoolOfferToMemberAndAgentRooms(t *testing.T) {
 	s := newPoolScenario(t)
 	sockets := model.MapSlice([]*testserver.Client{s.traveller, s.otherMember, s.agent}, func(client *testserver.Client) *testserver.Socket {
 		return client.OpenSocket(model.UserRoom(client.User.ID))
@@ -56,7 +56,7 @@ func TestEvents_ReachTheUserRoomOfEveryoneWhoListsAPoolOffer(t *testing.T) {
 	}
 }
 
-func TestEvents_AreNotRepeatedForARetry(t *testing.T) {
+func TestEvents_AreNotRepeatedForRetry(t *testing.T) {
 	s := newScenario(t)
 	agent := s.agent.WithIdempotencyKey("key")
 	agent.SubmitOffer(s.tripRequest)
@@ -67,7 +67,7 @@ func TestEvents_AreNotRepeatedForARetry(t *testing.T) {
 	assert.Empty(t, socket.ReadEvents())
 }
 
-func TestEvents_AnnounceAPrivateRequestToTheMarket(t *testing.T) {
+func TestEvents_ReportNewPrivateRequestToMarketRoom(t *testing.T) {
 	s := newScenario(t)
 	socket := s.agent.OpenSocket(model.MarketRoom())
 
@@ -76,7 +76,7 @@ func TestEvents_AnnounceAPrivateRequestToTheMarket(t *testing.T) {
 	assert.Equal(t, []model.Event{{Type: "request.created", Room: "market", ResourceID: tripRequest.ID}}, socket.ReadEvents())
 }
 
-func TestEvents_AnnounceAPoolToTheMarketOnce(t *testing.T) {
+func TestEvents_ReportNewPoolToMarketRoomOnce(t *testing.T) {
 	s := newScenario(t)
 	socket := s.agent.OpenSocket(model.MarketRoom())
 
@@ -89,25 +89,25 @@ func TestEvents_AnnounceAPoolToTheMarketOnce(t *testing.T) {
 	}, socket.ReadEvents())
 }
 
-func TestEvents_TellAPoolThatAMemberLeft(t *testing.T) {
+func TestEvents_ReportCancelledMembershipToPoolRoom(t *testing.T) {
 	s := newPoolScenario(t)
 	socket := s.traveller.OpenSocket(model.PoolRoom(s.poolID))
 
-	cancelRequest(s.otherMember, s.otherRequest)
+	s.otherMember.SendCancellation(s.otherRequest)
 
 	assert.Equal(t, model.NewEvents(api.RealtimeEventTypePoolUpdated, s.poolID, model.PoolRoom(s.poolID)), socket.ReadEvents())
 }
 
-func TestAuthorizeRoom_RefusesAMemberWhoLeftThePool(t *testing.T) {
+func TestAuthorizeRoom_RefusesMemberWhoLeftPool(t *testing.T) {
 	s := newPoolScenario(t)
-	cancelRequest(s.traveller, s.tripRequest)
+	s.traveller.SendCancellation(s.tripRequest)
 
 	reply := s.traveller.OpenSocket().Subscribe(model.PoolRoom(s.poolID).String())
 
 	assert.Equal(t, new(api.RealtimeErrorCodeForbidden), reply.Code)
 }
 
-func TestNotifications_GiveAPoolMemberTheirOwnRequestAndTotal(t *testing.T) {
+func TestNotifications_GivePoolMemberTheirOwnRequestAndTotal(t *testing.T) {
 	s := newPoolScenario(t)
 
 	s.agent.SubmitOffer(s.tripRequest)
@@ -118,7 +118,7 @@ func TestNotifications_GiveAPoolMemberTheirOwnRequestAndTotal(t *testing.T) {
 	assert.Equal(t, &api.Money{Amount: "1000.00", Currency: "GBP"}, notifications[0].Price)
 }
 
-func TestNotifications_ReportARevisionOnlyToUndecidedMembers(t *testing.T) {
+func TestNotifications_ReportRevisionOnlyToUndecidedMembers(t *testing.T) {
 	s := newPoolScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
 	selectOffer(s.otherMember, offer)
@@ -129,7 +129,7 @@ func TestNotifications_ReportARevisionOnlyToUndecidedMembers(t *testing.T) {
 	assert.Empty(t, listNotifications(s.otherMember, api.NotificationTypeOfferRevised))
 }
 
-func TestNotifications_ReportALostOfferOnlyToItsAgent(t *testing.T) {
+func TestNotifications_ReportLostOfferOnlyToItsAgent(t *testing.T) {
 	s := newScenario(t)
 	selectedAgent := s.CreateVerifiedAgency()
 	s.agent.SubmitOffer(s.tripRequest)

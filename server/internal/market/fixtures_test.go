@@ -13,9 +13,9 @@ import (
 
 const (
 	day = 24 * time.Hour
-	// windowLength and selectionLength repeat the specification, so that a changed constant fails a test.
-	windowLength    = 48 * time.Hour
-	selectionLength = 7 * day
+	// windowDuration and selectionDuration repeat the specification, so that a changed constant fails a test.
+	windowDuration    = 48 * time.Hour
+	selectionDuration = 7 * day
 )
 
 // scenario is a traveller's open request and a verified agency that has made no offer.
@@ -82,14 +82,6 @@ func (s poolScenario) getPool() api.Pool {
 	return testserver.Decode[api.Pool](s.traveller.Get("/pools/" + s.poolID.String()))
 }
 
-func cancelRequest(traveller *testserver.Client, tripRequest api.TripRequest) *testserver.Response {
-	return traveller.Post("/requests/"+tripRequest.ID.String()+"/cancel", nil)
-}
-
-func withdrawOffer(agent *testserver.Client, offer api.Offer) *testserver.Response {
-	return agent.Post("/offers/"+offer.ID.String()+"/withdraw", nil)
-}
-
 func selectOffer(traveller *testserver.Client, offer api.Offer) api.Booking {
 	return testserver.Decode[api.Booking](traveller.SendSelection(offer))
 }
@@ -118,7 +110,7 @@ func listIDs(client *testserver.Client, path string) []uuid.UUID {
 }
 
 func listNotifications(client *testserver.Client, notificationType api.NotificationType) (matches []api.Notification) {
-	for _, notification := range testserver.Decode[api.NotificationPage](client.Get("/notifications")).Items {
+	for _, notification := range client.ListNotifications() {
 		if notification.Type == notificationType {
 			matches = append(matches, notification)
 		}
@@ -136,8 +128,4 @@ func getStatusesByID(offers []api.Offer) map[uuid.UUID]api.OfferStatus {
 		statuses[offer.ID] = offer.Status
 	}
 	return statuses
-}
-
-func getStatusCodes(responses []*testserver.Response) []int {
-	return model.MapSlice(responses, func(response *testserver.Response) int { return response.Status })
 }

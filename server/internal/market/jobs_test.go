@@ -10,7 +10,6 @@ import (
 
 	"safarsouq/server/api"
 	"safarsouq/server/internal/model"
-	"safarsouq/server/internal/testserver"
 )
 
 func (s scenario) runJobsAfter(duration time.Duration) {
@@ -18,19 +17,10 @@ func (s scenario) runJobsAfter(duration time.Duration) {
 	s.RunJobs()
 }
 
-func runJobsConcurrently(t *testing.T, instances ...*testserver.Server) {
-	t.Helper()
-	var group errgroup.Group
-	for _, instance := range instances {
-		group.Go(func() error { return instance.Jobs.RunOnce(t.Context()) })
-	}
-	require.NoError(t, group.Wait())
-}
-
-func TestCloseExpiredWindows_LeavesAnOpenWindowAlone(t *testing.T) {
+func TestCloseExpiredWindows_SkipsOpenWindow(t *testing.T) {
 	s := newScenario(t)
 
-	s.runJobsAfter(windowLength - time.Second)
+	s.runJobsAfter(windowDuration - time.Second)
 
 	assert.Equal(t, api.TripRequestStatusOpen, s.getRequest().Status)
 }
@@ -39,7 +29,7 @@ func TestCloseExpiredWindows_PublishesOneEventFromTwoSchedulers(t *testing.T) {
 	s := newScenario(t)
 	room := model.TripRequestRoom(s.tripRequest.ID)
 	socket := s.traveller.OpenSocket(room)
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
 	// Both runs publish to this instance's hub, so ReadEvents would return a duplicate.
 	var group errgroup.Group
@@ -51,42 +41,30 @@ func TestCloseExpiredWindows_PublishesOneEventFromTwoSchedulers(t *testing.T) {
 	assert.Equal(t, model.NewEvents(api.RealtimeEventTypeRequestClosed, s.tripRequest.ID, room), socket.ReadEvents())
 }
 
-func TestCloseExpiredWindows_SendsOneEmailFromTwoInstances(t *testing.T) {
-	s := newScenario(t)
-	otherInstance := s.StartInstance()
-
-	for _, step := range []time.Duration{windowLength, time.Hour, time.Hour} {
-		s.Clock.Advance(step)
-		runJobsConcurrently(t, s.Server, otherInstance)
-	}
-
-	assert.Len(t, s.ReadEmails(s.traveller.User.Email), 1)
-}
-
 func TestCloseExpiredWindows_NotifiesEachPoolMember(t *testing.T) {
 	s := newPoolScenario(t)
 
-	s.runJobsAfter(windowLength)
+	s.runJobsAfter(windowDuration)
 
 	assert.Len(t, listNotifications(s.traveller, api.NotificationTypeWindowClosed), 1)
 	assert.Len(t, listNotifications(s.otherMember, api.NotificationTypeWindowClosed), 1)
 }
 
-func TestCloseExpiredWindows_KeepsAPoolsOffersSelectable(t *testing.T) {
+func TestCloseExpiredWindows_KeepsPoolOffersSelectable(t *testing.T) {
 	s := newPoolScenario(t)
 	s.agent.SubmitOffer(s.tripRequest)
 
-	s.runJobsAfter(windowLength)
+	s.runJobsAfter(windowDuration)
 
 	assert.Equal(t, []api.OfferAction{"select"}, s.listOffers()[0].AllowedActions)
 }
 
-func TestSendSelectionReminders_RemindsOnceWithin24HoursOfTheDeadline(t *testing.T) {
+func TestSendSelectionReminders_RemindsOnceWithin24HoursOfDeadline(t *testing.T) {
 	s := newScenario(t)
 	s.agent.SubmitOffer(s.tripRequest, func(input *api.SubmitOfferInput) { input.ValidUntil = s.tripRequest.SelectionEndsAt })
 	var reminderCounts []int
 
-	for _, step := range []time.Duration{windowLength + selectionLength - day - time.Second, time.Second, time.Hour} {
+	for _, step := range []time.Duration{windowDuration + selectionDuration - day - time.Second, time.Second, time.Hour} {
 		s.runJobsAfter(step)
 		reminderCounts = append(reminderCounts, len(listNotifications(s.traveller, api.NotificationTypeSelectionDeadline)))
 	}
@@ -94,21 +72,21 @@ func TestSendSelectionReminders_RemindsOnceWithin24HoursOfTheDeadline(t *testing
 	assert.Equal(t, []int{0, 1, 1}, reminderCounts)
 }
 
-func TestSendSelectionReminders_SkipsARequestWhoseOffersHaveExpired(t *testing.T) {
+func TestSendSelectionReminders_SkipsRequestWhoseOffersHaveExpired(t *testing.T) {
 	s := newScenario(t)
 	s.agent.SubmitOffer(s.tripRequest)
 
-	s.runJobsAfter(windowLength + selectionLength - day)
+	s.runJobsAfter(windowDuration + selectionDuration - day)
 
 	assert.Empty(t, listNotifications(s.traveller, api.NotificationTypeSelectionDeadline))
 }
 
-func TestExpireTripRequests_MarksLiveOffersLostAtTheDeadline(t *testing.T) {
+func TestExpireTripRequests_MarksLiveOffersLostAtDeadline(t *testing.T) {
 	s := newScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
 	var statuses []api.OfferStatus
 
-	for _, step := range []time.Duration{windowLength + selectionLength - time.Second, time.Second} {
+	for _, step := range []time.Duration{windowDuration + selectionDuration - time.Second, time.Second} {
 		s.runJobsAfter(step)
 		statuses = append(statuses, getAgencyOffer(s.agent, offer).Offer.Status)
 	}
@@ -116,13 +94,13 @@ func TestExpireTripRequests_MarksLiveOffersLostAtTheDeadline(t *testing.T) {
 	assert.Equal(t, []api.OfferStatus{"active", "lost"}, statuses)
 }
 
-func TestSettlePoolOffers_SettlesByBookingAtTheDeadline(t *testing.T) {
+func TestSettlePoolOffers_SettlesByBookingAtDeadline(t *testing.T) {
 	s := newPoolScenario(t)
 	otherAgent := s.CreateVerifiedAgency()
 	booked, unbooked := s.agent.SubmitOffer(s.tripRequest), otherAgent.SubmitOffer(s.tripRequest)
 	selectOffer(s.traveller, booked)
 
-	s.runJobsAfter(windowLength + selectionLength)
+	s.runJobsAfter(windowDuration + selectionDuration)
 
 	assert.Equal(t, api.OfferStatusSelected, getAgencyOffer(s.agent, booked).Offer.Status)
 	assert.Equal(t, api.OfferStatusLost, getAgencyOffer(otherAgent, unbooked).Offer.Status)

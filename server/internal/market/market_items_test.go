@@ -12,13 +12,13 @@ import (
 	"safarsouq/server/internal/testserver"
 )
 
-func TestListMarketItems_RequiresAVerifiedAgency(t *testing.T) {
+func TestListMarketItems_RequiresVerifiedAgency(t *testing.T) {
 	response := newScenario(t).CreateAgency(api.AgencyStatusPending).Get("/market")
 
 	response.RequireProblem(http.StatusForbidden, api.ProblemCodeAgencyUnverified)
 }
 
-func TestListMarketItems_ListsAPoolInsteadOfItsMembers(t *testing.T) {
+func TestListMarketItems_ListsPoolInsteadOfItsMembers(t *testing.T) {
 	s := newPoolScenario(t)
 
 	assert.Equal(t, []uuid.UUID{s.poolID}, listIDs(s.agent, "/market"))
@@ -28,7 +28,7 @@ func TestListMarketItems_OmitsPassedWindowsBeforeAnyJobRuns(t *testing.T) {
 	s := newPoolScenario(t)
 	s.traveller.PostTripRequest()
 
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
 	assert.Empty(t, listIDs(s.agent, "/market"))
 }
@@ -36,7 +36,7 @@ func TestListMarketItems_OmitsPassedWindowsBeforeAnyJobRuns(t *testing.T) {
 func TestListMarketItems_OmitsCancelledRequests(t *testing.T) {
 	s := newScenario(t)
 
-	cancelRequest(s.traveller, s.tripRequest)
+	s.traveller.SendCancellation(s.tripRequest)
 
 	assert.Empty(t, listIDs(s.agent, "/market"))
 }
@@ -54,7 +54,7 @@ func TestListMarketItems_PagesAcrossRequestsAndPools(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{poolID, s.tripRequest.ID}, listIDs(s.agent, "/market?cursor="+*firstPage.NextCursor))
 }
 
-func TestListMarketItems_ListsTheEarliestDeadlineFirstInClosingSoon(t *testing.T) {
+func TestListMarketItems_ListsEarliestDeadlineFirstInClosingSoon(t *testing.T) {
 	s := newScenario(t)
 	s.Clock.Advance(time.Minute)
 	later := s.traveller.PostTripRequest()
@@ -62,7 +62,7 @@ func TestListMarketItems_ListsTheEarliestDeadlineFirstInClosingSoon(t *testing.T
 	assert.Equal(t, []uuid.UUID{s.tripRequest.ID, later.ID}, listIDs(s.agent, "/market?view=closing_soon"))
 }
 
-func TestListMarketItems_OmitsOnlyTheAgencysOwnOffersInNoOffer(t *testing.T) {
+func TestListMarketItems_OmitsOnlyItemsWithOwnOfferInNoOfferView(t *testing.T) {
 	s := newScenario(t)
 	s.agent.SubmitOffer(s.traveller.PostTripRequest())
 	s.CreateVerifiedAgency().SubmitOffer(s.tripRequest)
@@ -84,14 +84,21 @@ func TestListMarketItems_AppliesEachFilter(t *testing.T) {
 	}
 }
 
-func TestGetMarketItem_AllowsSubmittingWithoutAnOwnOffer(t *testing.T) {
+func TestGetMarketItem_AllowsSubmittingWithoutOwnOffer(t *testing.T) {
 	s := newScenario(t)
 	s.CreateVerifiedAgency().SubmitOffer(s.tripRequest)
 
 	assert.Equal(t, []api.MarketItemAction{"submit"}, getMarketItem(s.agent, s.tripRequest.ID).Item.AllowedActions)
 }
 
-func TestGetMarketItem_ReturnsTheOwnOfferToRevise(t *testing.T) {
+func TestGetMarketItem_AllowsOnlyRevisingWithOwnOffer(t *testing.T) {
+	s := newScenario(t)
+	s.agent.SubmitOffer(s.tripRequest)
+
+	assert.Equal(t, []api.MarketItemAction{"revise"}, getMarketItem(s.agent, s.tripRequest.ID).Item.AllowedActions)
+}
+
+func TestGetMarketItem_ReturnsOwnLiveOffer(t *testing.T) {
 	s := newScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
 
@@ -99,12 +106,11 @@ func TestGetMarketItem_ReturnsTheOwnOfferToRevise(t *testing.T) {
 
 	assert.Equal(t, &offer, actual.LiveOffer)
 	assert.Equal(t, &api.OwnOffer{ID: offer.ID, Currency: "GBP", TotalPrice: "1200.00", PerPersonPrice: "600.00"}, actual.Item.OwnOffer)
-	assert.Equal(t, []api.MarketItemAction{"revise"}, actual.Item.AllowedActions)
 }
 
-func TestGetMarketItem_CountsEveryAgencysLiveOffers(t *testing.T) {
+func TestGetMarketItem_CountsLiveOffersOfEveryAgency(t *testing.T) {
 	s := newScenario(t)
-	withdrawOffer(s.agent, s.agent.SubmitOffer(s.tripRequest))
+	s.agent.SendWithdrawal(s.agent.SubmitOffer(s.tripRequest))
 	s.CreateVerifiedAgency().SubmitOffer(s.tripRequest)
 
 	assert.Equal(t, 1, getMarketItem(s.agent, s.tripRequest.ID).Item.OfferCount)

@@ -12,29 +12,29 @@ import (
 
 func (s scenario) createWithdrawnOffers(agent *testserver.Client, offerCount int) {
 	for range offerCount {
-		withdrawOffer(agent, agent.SubmitOffer(s.tripRequest))
+		agent.SendWithdrawal(agent.SubmitOffer(s.tripRequest))
 	}
 }
 
-func TestSubmitOffer_RejectsASecondLiveOffer(t *testing.T) {
+func TestSubmitOffer_RejectsSecondLiveOffer(t *testing.T) {
 	s := newScenario(t)
 	s.agent.ReviseOffer(s.agent.SubmitOffer(s.tripRequest))
 
 	s.sendOffer().RequireProblem(http.StatusConflict, api.ProblemCodeOfferExists)
 }
 
-func TestSubmitOffer_AcceptsOneOfAnAgencysConcurrentOffers(t *testing.T) {
+func TestSubmitOffer_AcceptsOneOfConcurrentOffersFromOneAgency(t *testing.T) {
 	s := newScenario(t)
 	submit := func() *testserver.Response { return s.sendOffer() }
 
 	responses := testserver.RunConcurrently(submit, submit)
 
-	assert.ElementsMatch(t, []int{http.StatusCreated, http.StatusConflict}, getStatusCodes(responses))
+	assert.ElementsMatch(t, []int{http.StatusCreated, http.StatusConflict}, testserver.ListStatuses(responses))
 }
 
-func TestSubmitOffer_AcceptsANewOfferAfterAWithdrawal(t *testing.T) {
+func TestSubmitOffer_AcceptsNewOfferAfterWithdrawal(t *testing.T) {
 	s := newScenario(t)
-	withdrawOffer(s.agent, s.agent.SubmitOffer(s.tripRequest))
+	s.agent.SendWithdrawal(s.agent.SubmitOffer(s.tripRequest))
 
 	s.sendOffer().RequireStatus(http.StatusCreated)
 }

@@ -16,7 +16,7 @@ func withThreeStarHotel(input *api.SubmitOfferInput) {
 	input.HotelName, input.HotelStars, input.Board = new("Creek View"), new(3), new(api.BoardBreakfast)
 }
 
-func TestOfferTerms_StoreAPriceInItsCurrencysPrecision(t *testing.T) {
+func TestOfferTerms_StorePriceInPrecisionOfCurrency(t *testing.T) {
 	s := newScenario(t)
 	for currency, amount := range map[string]api.Amount{"KWD": "18.605", "JPY": "5000", "PKR": "185000.50", "IQD": "950000.250"} {
 		agent := s.CreateVerifiedAgency()
@@ -27,7 +27,7 @@ func TestOfferTerms_StoreAPriceInItsCurrencysPrecision(t *testing.T) {
 	}
 }
 
-func TestOfferTerms_NameTheInvalidField(t *testing.T) {
+func TestOfferTerms_NameInvalidField(t *testing.T) {
 	s := newScenario(t)
 	type input = api.SubmitOfferInput
 	cases := []struct {
@@ -49,14 +49,23 @@ func TestOfferTerms_NameTheInvalidField(t *testing.T) {
 		{"segments.1.from", api.FieldErrorCodeUnknownAirport, func(i *input) { i.Segments[1].From = "ZZZ" }},
 		{"inclusions", api.FieldErrorCodeTooMany, func(i *input) { i.Inclusions = slices.Repeat(i.Inclusions, 21) }},
 		{"exclusions.0", api.FieldErrorCodeInvalid, func(i *input) { i.Exclusions[0] = "a\x00b" }},
-		{"validUntil", api.FieldErrorCodeValidityTooShort, func(i *input) { i.ValidUntil = s.tripRequest.WindowEndsAt.Add(day - time.Second) }},
 	}
 	for _, testCase := range cases {
 		s.sendOffer(testCase.override).RequireFieldError(testCase.field, testCase.code)
 	}
 }
 
-func TestOfferTerms_AcceptTheMinimumValidityInMilliseconds(t *testing.T) {
+func TestOfferTerms_RequireValidityOf24HoursAfterWindow(t *testing.T) {
+	s := newScenario(t)
+
+	response := s.sendOffer(func(input *api.SubmitOfferInput) {
+		input.ValidUntil = s.tripRequest.WindowEndsAt.Add(day - time.Second)
+	})
+
+	response.RequireFieldError("validUntil", api.FieldErrorCodeValidityTooShort)
+}
+
+func TestOfferTerms_AcceptMinimumValidityInMilliseconds(t *testing.T) {
 	s := newScenario(t)
 	s.Clock.Advance(1999 * time.Microsecond)
 	s.tripRequest = s.traveller.PostTripRequest()
@@ -68,7 +77,7 @@ func TestOfferTerms_AcceptTheMinimumValidityInMilliseconds(t *testing.T) {
 	response.RequireStatus(http.StatusCreated)
 }
 
-func TestOfferTerms_RequireAHotelForAHotelTrip(t *testing.T) {
+func TestOfferTerms_RequireHotelForHotelTrip(t *testing.T) {
 	response := newScenario(t, withHotel).sendOffer()
 
 	for _, field := range []string{"hotelName", "hotelStars", "board"} {
@@ -76,7 +85,7 @@ func TestOfferTerms_RequireAHotelForAHotelTrip(t *testing.T) {
 	}
 }
 
-func TestOfferTerms_DropTheHotelOfAFlightsOnlyTrip(t *testing.T) {
+func TestOfferTerms_DropHotelOfFlightsOnlyTrip(t *testing.T) {
 	s := newScenario(t)
 
 	assert.Nil(t, s.agent.SubmitOffer(s.tripRequest, withThreeStarHotel).HotelName)

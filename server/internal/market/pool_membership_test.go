@@ -26,7 +26,7 @@ func listPools(traveller *testserver.Client) []api.Pool {
 	return testserver.Decode[api.PoolPage](traveller.Get("/pools")).Items
 }
 
-func TestCreatePool_JoinsTheMatchingOpenPool(t *testing.T) {
+func TestCreatePool_JoinsMatchingOpenPool(t *testing.T) {
 	s := newScenario(t, testserver.InPool)
 
 	actual := testserver.Decode[api.TripRequest](s.CreateTraveller().Post("/pools", testserver.NewTripRequestInput()))
@@ -43,21 +43,21 @@ func TestCreatePool_StartsOnePoolPerKey(t *testing.T) {
 	}
 }
 
-func TestCreatePool_UsesTheCurrencyOfTheOriginsCountry(t *testing.T) {
+func TestCreatePool_UsesCurrencyOfOriginCountry(t *testing.T) {
 	s := newScenario(t, testserver.InPool, func(input *api.TripRequestInput) { input.Origin, input.Currency = "RUH", new("USD") })
 
 	assert.Equal(t, "SAR", s.tripRequest.Pool.Currency)
 	assert.Equal(t, "SAR", s.tripRequest.Currency)
 }
 
-func TestCreatePool_ReplacesAPoolWhoseWindowHasPassed(t *testing.T) {
+func TestCreatePool_ReplacesPoolWhoseWindowHasPassed(t *testing.T) {
 	s := newPoolScenario(t)
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
 	actual := s.traveller.PostTripRequest(testserver.InPool)
 
 	assert.NotEqual(t, s.poolID, *actual.PoolID)
-	assert.Equal(t, s.Clock.Now().Add(windowLength), actual.WindowEndsAt)
+	assert.Equal(t, s.Clock.Now().Add(windowDuration), actual.WindowEndsAt)
 }
 
 func TestCreatePool_StartsOnePoolForConcurrentPosts(t *testing.T) {
@@ -83,22 +83,22 @@ func TestJoinPool_CountsSeatsWithoutInfants(t *testing.T) {
 	assert.Equal(t, 2+2+3, s.getPool().SeatCount)
 }
 
-func TestJoinPool_InheritsThePoolsWindow(t *testing.T) {
+func TestJoinPool_InheritsPoolWindow(t *testing.T) {
 	s := newPoolScenario(t)
 	s.Clock.Advance(day)
 
 	actual := testserver.Decode[api.TripRequest](joinPool(s.CreateTraveller(), s.poolID))
 
-	assert.Equal(t, testserver.StartTime.Add(windowLength), actual.WindowEndsAt)
+	assert.Equal(t, testserver.StartTime.Add(windowDuration), actual.WindowEndsAt)
 }
 
-func TestJoinPool_RejectsASecondMembership(t *testing.T) {
+func TestJoinPool_RejectsSecondMembership(t *testing.T) {
 	s := newPoolScenario(t)
 
 	joinPool(s.traveller, s.poolID).RequireProblem(http.StatusConflict, api.ProblemCodeAlreadyMember)
 }
 
-func TestJoinPool_AnswersARetryWithTheSameMembership(t *testing.T) {
+func TestJoinPool_AnswersRetryWithSameMembership(t *testing.T) {
 	s := newPoolScenario(t)
 	traveller := s.CreateTraveller().WithIdempotencyKey("key")
 
@@ -107,7 +107,7 @@ func TestJoinPool_AnswersARetryWithTheSameMembership(t *testing.T) {
 	assert.Equal(t, first, testserver.Decode[api.TripRequest](joinPool(traveller, s.poolID)))
 }
 
-func TestJoinPool_RejectsADateInAnotherMonth(t *testing.T) {
+func TestJoinPool_RejectsDateInAnotherMonth(t *testing.T) {
 	s := newPoolScenario(t)
 	input := api.JoinPoolInput{DepartDate: testserver.NewDate(2027, time.April, 1), Adults: 1}
 
@@ -118,27 +118,27 @@ func TestJoinPool_RejectsADateInAnotherMonth(t *testing.T) {
 
 func TestJoinPool_RejectsClosedWindow(t *testing.T) {
 	s := newPoolScenario(t)
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
 	joinPool(s.CreateTraveller(), s.poolID).RequireProblem(http.StatusConflict, api.ProblemCodeWindowClosed)
 }
 
-func TestLeavePool_CancelsThePoolWithItsLastMember(t *testing.T) {
+func TestLeavePool_CancelsPoolWithItsLastMember(t *testing.T) {
 	s := newPoolScenario(t)
 
-	cancelRequest(s.traveller, s.tripRequest)
-	cancelRequest(s.otherMember, s.otherRequest)
+	s.traveller.SendCancellation(s.tripRequest)
+	s.otherMember.SendCancellation(s.otherRequest)
 
 	assert.Equal(t, api.PoolStatusCancelled, s.getPool().Status)
 }
 
-func TestPoolCounts_MatchTheMembersAfterConcurrentJoinsAndLeaves(t *testing.T) {
+func TestPoolCounts_MatchMembersAfterConcurrentJoinsAndLeaves(t *testing.T) {
 	s := newPoolScenario(t)
 	var calls []func() *testserver.Response
 	for range 8 {
 		leaving, joining := s.CreateTraveller(), s.CreateTraveller()
 		membership := leaving.PostTripRequest(testserver.InPool)
-		leave := func() *testserver.Response { return cancelRequest(leaving, membership) }
+		leave := func() *testserver.Response { return leaving.SendCancellation(membership) }
 		calls = append(calls, leave, leave, func() *testserver.Response { return joinPool(joining, s.poolID) })
 	}
 
@@ -150,10 +150,10 @@ func TestPoolCounts_MatchTheMembersAfterConcurrentJoinsAndLeaves(t *testing.T) {
 	assert.Equal(t, 2*2+8*3, actual.Item.Pool.SeatCount)
 }
 
-func TestListPools_NamesTheRequestOfAMemberOnly(t *testing.T) {
+func TestListPools_NamesRequestOfMemberOnly(t *testing.T) {
 	s := newPoolScenario(t)
 
-	cancelRequest(s.otherMember, s.otherRequest)
+	s.otherMember.SendCancellation(s.otherRequest)
 
 	assert.Equal(t, &s.tripRequest.ID, listPools(s.traveller)[0].OwnRequestID)
 	assert.Nil(t, listPools(s.otherMember)[0].OwnRequestID)
@@ -162,7 +162,7 @@ func TestListPools_NamesTheRequestOfAMemberOnly(t *testing.T) {
 func TestListPools_OmitsPassedWindowsBeforeAnyJobRuns(t *testing.T) {
 	s := newPoolScenario(t)
 
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
 	assert.Empty(t, listPools(s.traveller))
 }

@@ -24,16 +24,16 @@ func TestPoolOffer_NeedsTwoMembers(t *testing.T) {
 func TestPoolOffer_CannotBeRevisedBelowTwoMembers(t *testing.T) {
 	s := newPoolScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
-	cancelRequest(s.otherMember, s.otherRequest)
+	s.otherMember.SendCancellation(s.otherRequest)
 
 	s.sendRevision(offer).RequireProblem(http.StatusConflict, api.ProblemCodePoolTooSmall)
 }
 
-func TestPoolOffer_StandsBelowTwoMembers(t *testing.T) {
+func TestPoolOffer_StaysSelectableBelowTwoMembers(t *testing.T) {
 	s := newPoolScenario(t)
 	s.agent.SubmitOffer(s.tripRequest)
 
-	cancelRequest(s.otherMember, s.otherRequest)
+	s.otherMember.SendCancellation(s.otherRequest)
 
 	assert.Equal(t, []api.OfferAction{"select"}, s.listOffers()[0].AllowedActions)
 }
@@ -53,7 +53,7 @@ func TestPoolOffer_CannotTargetOneMembersRequest(t *testing.T) {
 	response.RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)
 }
 
-func TestPoolOffer_MustDepartInThePoolsMonth(t *testing.T) {
+func TestPoolOffer_MustDepartInPoolMonth(t *testing.T) {
 	response := newPoolScenario(t).sendOffer(func(input *api.SubmitOfferInput) {
 		input.Segments[0].DepartAt, input.Segments[0].ArriveAt = "2027-02-28T13:40", "2027-03-01T00:40"
 	})
@@ -61,13 +61,13 @@ func TestPoolOffer_MustDepartInThePoolsMonth(t *testing.T) {
 	response.RequireFieldError("segments.0.departAt", api.FieldErrorCodeOutsidePoolMonth)
 }
 
-func TestPoolOffer_RequiresAnInfantPrice(t *testing.T) {
+func TestPoolOffer_RequiresInfantPrice(t *testing.T) {
 	response := newPoolScenario(t).sendOffer(func(input *api.SubmitOfferInput) { input.InfantPrice = nil })
 
 	response.RequireFieldError("infantPrice", api.FieldErrorCodeRequired)
 }
 
-func TestPoolOffer_AcceptsAnInfantPriceOfZero(t *testing.T) {
+func TestPoolOffer_AcceptsInfantPriceOfZero(t *testing.T) {
 	s := newPoolScenario(t)
 
 	actual := s.agent.SubmitOffer(s.tripRequest, func(input *api.SubmitOfferInput) { input.InfantPrice = new("0") })
@@ -84,7 +84,7 @@ func TestPoolOffer_TotalsEachMembersOwnParty(t *testing.T) {
 	assert.Equal(t, "1550.00", s.listOffersAsNewMember()[0].TotalPrice)
 }
 
-func TestPoolOffer_ShowsTheMembersOwnPreviousTotal(t *testing.T) {
+func TestPoolOffer_ShowsMembersOwnPreviousTotal(t *testing.T) {
 	s := newPoolScenario(t)
 
 	s.agent.ReviseOffer(s.agent.SubmitOffer(s.tripRequest), func(input *api.SubmitOfferInput) { input.PerPersonPrice = new("450") })
@@ -92,7 +92,7 @@ func TestPoolOffer_ShowsTheMembersOwnPreviousTotal(t *testing.T) {
 	assert.Equal(t, &api.Money{Amount: "1000.00", Currency: "GBP"}, s.listOffers()[0].PreviousTotalPrice)
 }
 
-func TestPoolOffer_DoesNotReportMoreSeatsAsAPriceChange(t *testing.T) {
+func TestPoolOffer_DoesNotReportMoreSeatsAsPriceChange(t *testing.T) {
 	s := newPoolScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
 	joinPool(s.CreateTraveller(), s.poolID)
@@ -109,7 +109,7 @@ func TestPoolOffer_WarnsOnlyMembersWithOtherDates(t *testing.T) {
 	assert.Equal(t, []api.OfferWarning{api.OfferWarningDifferentDates}, s.listOffersAsNewMember()[0].Warnings)
 }
 
-func TestPoolSelection_DecidesTheOffersForThatMember(t *testing.T) {
+func TestPoolSelection_DecidesOffersForThatMember(t *testing.T) {
 	s := newPoolScenario(t)
 	selected, other := s.agent.SubmitOffer(s.tripRequest), s.CreateVerifiedAgency().SubmitOffer(s.tripRequest)
 
@@ -130,10 +130,18 @@ func TestPoolSelection_ChangesNothingForOtherMembers(t *testing.T) {
 	assert.Equal(t, expected, s.listOffers())
 }
 
-func TestPoolSelection_UsesTheCurrentRequestOfAMemberWhoJoinedAgain(t *testing.T) {
+func TestPoolSelection_RejectsMemberWhoLeft(t *testing.T) {
 	s := newPoolScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
-	cancelRequest(s.traveller, s.tripRequest)
+	s.traveller.SendCancellation(s.tripRequest)
+
+	s.traveller.SendSelection(offer).RequireProblem(http.StatusConflict, api.ProblemCodeRequestCancelled)
+}
+
+func TestPoolSelection_UsesCurrentRequestOfMemberWhoJoinedAgain(t *testing.T) {
+	s := newPoolScenario(t)
+	offer := s.agent.SubmitOffer(s.tripRequest)
+	s.traveller.SendCancellation(s.tripRequest)
 	currentRequest := s.traveller.PostTripRequest(testserver.InPool)
 
 	booking := selectOffer(s.traveller, offer)
@@ -147,7 +155,7 @@ func TestPoolOffers_SettleWhenNoMemberCanSelect(t *testing.T) {
 	booked, unbooked := s.agent.SubmitOffer(s.tripRequest), otherAgent.SubmitOffer(s.tripRequest)
 	selectOffer(s.traveller, booked)
 
-	cancelRequest(s.otherMember, s.otherRequest)
+	s.otherMember.SendCancellation(s.otherRequest)
 
 	assert.Equal(t, api.OfferStatusSelected, getAgencyOffer(s.agent, booked).Offer.Status)
 	assert.Equal(t, api.OfferStatusLost, getAgencyOffer(otherAgent, unbooked).Offer.Status)

@@ -24,7 +24,7 @@ func readBodies(client *testserver.Client, paths ...string) (bodies string) {
 	return bodies
 }
 
-func TestAgencyResponses_HoldNoIdentityOutsideAPrivateRequestsDetail(t *testing.T) {
+func TestAgencyResponses_HoldNoIdentityOutsidePrivateRequestDetail(t *testing.T) {
 	s := newPoolScenario(t)
 	s.agent.SubmitOffer(s.tripRequest)
 	offer := s.agent.SubmitOffer(s.traveller.PostTripRequest())
@@ -37,7 +37,7 @@ func TestAgencyResponses_HoldNoIdentityOutsideAPrivateRequestsDetail(t *testing.
 	}
 }
 
-func TestGetMarketItem_ShowsOnlyTheGivenNameOfAPrivateTraveller(t *testing.T) {
+func TestGetMarketItem_ShowsOnlyGivenNameOfPrivateTraveller(t *testing.T) {
 	s := newScenario(t)
 
 	body := readBodies(s.agent, "/market/"+s.tripRequest.ID.String())
@@ -49,13 +49,13 @@ func TestGetMarketItem_ShowsOnlyTheGivenNameOfAPrivateTraveller(t *testing.T) {
 	}
 }
 
-func TestGetMarketItem_ShowsTheNote(t *testing.T) {
+func TestGetMarketItem_ShowsNote(t *testing.T) {
 	s := newScenario(t, withNote)
 
 	assert.Equal(t, s.tripRequest.Note, getMarketItem(s.agent, s.tripRequest.ID).Note)
 }
 
-func TestGetMarketItem_HidesADeletedTravellerAtOnce(t *testing.T) {
+func TestGetMarketItem_HidesDeletedTravellerAtOnce(t *testing.T) {
 	s := newScenario(t, withNote)
 	s.traveller.Delete("/me").RequireStatus(http.StatusAccepted)
 
@@ -65,13 +65,13 @@ func TestGetMarketItem_HidesADeletedTravellerAtOnce(t *testing.T) {
 	assert.Nil(t, actual.Note)
 }
 
-func TestGetMarketItem_DoesNotServeAPoolMembersRequest(t *testing.T) {
+func TestGetMarketItem_DoesNotServeRequestOfPoolMember(t *testing.T) {
 	s := newPoolScenario(t)
 
 	s.agent.Get("/market/"+s.tripRequest.ID.String()).RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)
 }
 
-func TestAgencyResponses_HoldNothingOfACompetitorsOffer(t *testing.T) {
+func TestAgencyResponses_HoldNothingOfCompetingOffer(t *testing.T) {
 	s := newScenario(t)
 	competing := s.CreateVerifiedAgency().SubmitOffer(s.tripRequest, testserver.WithTotalPrice("GBP", "987.65"))
 	offer := s.agent.SubmitOffer(s.tripRequest)

@@ -12,11 +12,11 @@ import (
 	"safarsouq/server/internal/testserver"
 )
 
-func TestGetTripRequest_FollowsTheClockWithoutAJob(t *testing.T) {
+func TestGetTripRequest_DerivesStatusFromClockBeforeAnyJobRuns(t *testing.T) {
 	s := newScenario(t)
 	var actual []api.TripRequestStatus
 
-	for _, step := range []time.Duration{windowLength - time.Second, time.Second, selectionLength - time.Second, time.Second} {
+	for _, step := range []time.Duration{windowDuration - time.Second, time.Second, selectionDuration - time.Second, time.Second} {
 		s.Clock.Advance(step)
 		actual = append(actual, s.getRequest().Status)
 	}
@@ -26,7 +26,7 @@ func TestGetTripRequest_FollowsTheClockWithoutAJob(t *testing.T) {
 
 func TestGetTripRequest_SummarizesOnlyLiveOffers(t *testing.T) {
 	s := newScenario(t)
-	withdrawOffer(s.agent, s.agent.SubmitOffer(s.tripRequest, testserver.WithTotalPrice("GBP", "100")))
+	s.agent.SendWithdrawal(s.agent.SubmitOffer(s.tripRequest, testserver.WithTotalPrice("GBP", "100")))
 	s.agent.SubmitOffer(s.tripRequest, testserver.WithTotalPrice("GBP", "1000"))
 	s.CreateVerifiedAgency().SubmitOffer(s.tripRequest, testserver.WithTotalPrice("GBP", "900"))
 
@@ -36,7 +36,7 @@ func TestGetTripRequest_SummarizesOnlyLiveOffers(t *testing.T) {
 	assert.Equal(t, &api.Money{Amount: "900.00", Currency: "GBP"}, actual.LowestPrice)
 }
 
-func TestGetTripRequest_PrefersItsCurrencyForTheLowestPrice(t *testing.T) {
+func TestGetTripRequest_PrefersItsCurrencyForLowestPrice(t *testing.T) {
 	s := newScenario(t)
 	s.agent.SubmitOffer(s.tripRequest, testserver.WithTotalPrice("BHD", "100"))
 	s.CreateVerifiedAgency().SubmitOffer(s.tripRequest, testserver.WithTotalPrice("GBP", "900"))
@@ -44,7 +44,17 @@ func TestGetTripRequest_PrefersItsCurrencyForTheLowestPrice(t *testing.T) {
 	assert.Equal(t, &api.Money{Amount: "900.00", Currency: "GBP"}, s.getRequest().LowestPrice)
 }
 
-func TestGetTripRequest_AllowsSelectionOnceThereIsAnOffer(t *testing.T) {
+func TestGetTripRequest_SkipsExpiredOfferForLowestPrice(t *testing.T) {
+	s := newScenario(t)
+	cheapOffer := s.agent.SubmitOffer(s.tripRequest, testserver.WithTotalPrice("GBP", "900"))
+	s.CreateVerifiedAgency().SubmitOffer(s.tripRequest, func(input *api.SubmitOfferInput) { input.ValidUntil = s.tripRequest.SelectionEndsAt })
+
+	s.Clock.Advance(s.Clock.Until(cheapOffer.ValidUntil) + time.Second)
+
+	assert.Equal(t, &api.Money{Amount: "1200.00", Currency: "GBP"}, s.getRequest().LowestPrice)
+}
+
+func TestGetTripRequest_AllowsSelectionAfterFirstOffer(t *testing.T) {
 	s := newScenario(t)
 
 	s.agent.SubmitOffer(s.tripRequest)
@@ -56,12 +66,12 @@ func TestGetTripRequest_AllowsSelectionOnceThereIsAnOffer(t *testing.T) {
 func TestGetTripRequest_SuggestsPostingAgainWhenClosedWithoutOffers(t *testing.T) {
 	s := newScenario(t)
 
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
 	assert.Contains(t, s.getRequest().AllowedActions, api.TripRequestActionPostAgain)
 }
 
-func TestGetTripRequest_ReportsAnUnknownID(t *testing.T) {
+func TestGetTripRequest_ReportsUnknownID(t *testing.T) {
 	startServer(t).CreateTraveller().Get("/requests/"+uuid.NewString()).RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)
 }
 
@@ -83,16 +93,16 @@ func TestListTripRequests_SplitsRequestsByScope(t *testing.T) {
 	s := newScenario(t)
 	closedWithOffer, closedWithoutOffer := s.tripRequest, s.traveller.PostTripRequest()
 	s.agent.SubmitOffer(closedWithOffer)
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 	pooled, cancelled := s.traveller.PostTripRequest(testserver.InPool), s.traveller.PostTripRequest()
-	cancelRequest(s.traveller, cancelled)
+	s.traveller.SendCancellation(cancelled)
 
 	assert.Equal(t, []uuid.UUID{pooled.ID, closedWithOffer.ID}, listIDs(s.traveller, "/requests?scope=active"))
 	assert.Equal(t, []uuid.UUID{cancelled.ID, closedWithoutOffer.ID}, listIDs(s.traveller, "/requests?scope=past"))
 	assert.Equal(t, []uuid.UUID{pooled.ID}, listIDs(s.traveller, "/requests?scope=pooled"))
 }
 
-func TestListTripRequests_TreatsARequestWithOnlyExpiredOffersAsPast(t *testing.T) {
+func TestListTripRequests_TreatsRequestWithOnlyExpiredOffersAsPast(t *testing.T) {
 	s := newScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
 

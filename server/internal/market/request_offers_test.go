@@ -23,7 +23,7 @@ func TestListOffers_SortsByTotalPrice(t *testing.T) {
 	assert.Equal(t, getOfferIDs(cheap, expensive), getOfferIDs(s.listOffers()...))
 }
 
-func TestListOffers_PutsTheRequestsCurrencyFirst(t *testing.T) {
+func TestListOffers_PutsRequestCurrencyFirst(t *testing.T) {
 	s := newScenario(t, func(input *api.TripRequestInput) { input.Currency = new("AED") })
 	inDinars := s.agent.SubmitOffer(s.tripRequest, testserver.WithTotalPrice("KWD", "100"))
 	inDirhams := s.CreateVerifiedAgency().SubmitOffer(s.tripRequest, testserver.WithTotalPrice("AED", "900"))
@@ -34,13 +34,13 @@ func TestListOffers_PutsTheRequestsCurrencyFirst(t *testing.T) {
 func TestListOffers_PutsWithdrawnOffersLast(t *testing.T) {
 	s := newScenario(t)
 	withdrawn := s.agent.SubmitOffer(s.tripRequest, testserver.WithTotalPrice("GBP", "100"))
-	withdrawOffer(s.agent, withdrawn)
+	s.agent.SendWithdrawal(withdrawn)
 	live := s.CreateVerifiedAgency().SubmitOffer(s.tripRequest)
 
 	assert.Equal(t, getOfferIDs(live, withdrawn), getOfferIDs(s.listOffers()...))
 }
 
-func TestListOffers_MarksAnOfferPastItsValidityExpired(t *testing.T) {
+func TestListOffers_MarksOfferPastItsValidityExpired(t *testing.T) {
 	s := newScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
 	s.Clock.Advance(s.Clock.Until(offer.ValidUntil) + time.Second)
@@ -51,7 +51,7 @@ func TestListOffers_MarksAnOfferPastItsValidityExpired(t *testing.T) {
 	assert.Empty(t, actual.AllowedActions)
 }
 
-func TestListOffers_MarksAnOfferPastItsFirstDepartureExpired(t *testing.T) {
+func TestListOffers_MarksOfferPastItsFirstDepartureExpired(t *testing.T) {
 	s := newScenario(t)
 	s.agent.SubmitOffer(s.tripRequest, func(input *api.SubmitOfferInput) {
 		input.Segments[0].DepartAt, input.Segments[0].ArriveAt = "2027-01-10T09:00", "2027-01-10T20:00"
@@ -75,7 +75,7 @@ func TestMarkOffersViewed_KeepsLaterOffersNew(t *testing.T) {
 	assert.Equal(t, 1, tripRequest.NewOfferCount)
 }
 
-func TestMarkOffersViewed_NeverMovesBack(t *testing.T) {
+func TestMarkOffersViewed_IgnoresEarlierTime(t *testing.T) {
 	s := newScenario(t)
 	s.Clock.Advance(time.Hour)
 	s.markOffersViewed(s.Clock.Now())
@@ -83,7 +83,7 @@ func TestMarkOffersViewed_NeverMovesBack(t *testing.T) {
 	assert.Equal(t, new(s.Clock.Now()), s.markOffersViewed(testserver.StartTime).OffersViewedAt)
 }
 
-func TestMarkOffersViewed_StopsAtTheServersClock(t *testing.T) {
+func TestMarkOffersViewed_ClampsToServerTime(t *testing.T) {
 	s := newScenario(t)
 	s.Clock.Advance(time.Hour)
 

@@ -10,7 +10,7 @@ import (
 	"safarsouq/server/internal/testserver"
 )
 
-func TestReviseOffer_StartsANewVersion(t *testing.T) {
+func TestReviseOffer_StartsNewVersion(t *testing.T) {
 	s := newScenario(t)
 
 	actual := s.agent.ReviseOffer(s.agent.SubmitOffer(s.tripRequest))
@@ -29,7 +29,7 @@ func TestReviseOffer_ReturnsWhatIsStored(t *testing.T) {
 	assert.Equal(t, revised, getAgencyOffer(s.agent, offer).Offer)
 }
 
-func TestReviseOffer_ShowsThePreviousPriceInItsOwnCurrency(t *testing.T) {
+func TestReviseOffer_ShowsPreviousPriceInItsOwnCurrency(t *testing.T) {
 	s := newScenario(t)
 
 	s.agent.ReviseOffer(s.agent.SubmitOffer(s.tripRequest), testserver.WithTotalPrice("AED", "5000"))
@@ -37,7 +37,7 @@ func TestReviseOffer_ShowsThePreviousPriceInItsOwnCurrency(t *testing.T) {
 	assert.Equal(t, &api.Money{Amount: "1200.00", Currency: "GBP"}, s.listOffers()[0].PreviousTotalPrice)
 }
 
-func TestReviseOffer_DropsThePreviousPriceWhenThePriceStays(t *testing.T) {
+func TestReviseOffer_DropsPreviousPriceWhenPriceStays(t *testing.T) {
 	s := newScenario(t)
 	discounted := s.agent.ReviseOffer(s.agent.SubmitOffer(s.tripRequest), testserver.WithTotalPrice("GBP", "1100"))
 
@@ -81,7 +81,7 @@ func TestReviseOffer_NamesWhatChanged(t *testing.T) {
 	}
 }
 
-func TestReviseOffer_RejectsAStaleVersion(t *testing.T) {
+func TestReviseOffer_RejectsStaleVersion(t *testing.T) {
 	s := newScenario(t)
 	firstVersion := s.agent.SubmitOffer(s.tripRequest)
 	s.agent.ReviseOffer(firstVersion)
@@ -92,15 +92,15 @@ func TestReviseOffer_RejectsAStaleVersion(t *testing.T) {
 func TestReviseOffer_RejectsClosedWindow(t *testing.T) {
 	s := newScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
 	s.sendRevision(offer).RequireProblem(http.StatusConflict, api.ProblemCodeWindowClosed)
 }
 
-func TestReviseOffer_RejectsAWithdrawnOffer(t *testing.T) {
+func TestReviseOffer_RejectsWithdrawnOffer(t *testing.T) {
 	s := newScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
-	withdrawOffer(s.agent, offer)
+	s.agent.SendWithdrawal(offer)
 
 	s.sendRevision(offer).RequireProblem(http.StatusConflict, api.ProblemCodeOfferWithdrawn)
 }

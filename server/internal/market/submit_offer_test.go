@@ -19,7 +19,7 @@ func TestSubmitOffer_ReturnsWhatIsStored(t *testing.T) {
 	assert.Equal(t, offer, getAgencyOffer(s.agent, offer).Offer)
 }
 
-func TestSubmitOffer_ShowsTheTravellerTheAgencysName(t *testing.T) {
+func TestSubmitOffer_ShowsAgencyNameToTraveller(t *testing.T) {
 	s := newScenario(t)
 
 	s.agent.SubmitOffer(s.tripRequest)
@@ -27,7 +27,7 @@ func TestSubmitOffer_ShowsTheTravellerTheAgencysName(t *testing.T) {
 	assert.Equal(t, s.agent.User.Agency.LegalName, s.listOffers()[0].AgencyName)
 }
 
-func TestSubmitOffer_RequiresAVerifiedAgency(t *testing.T) {
+func TestSubmitOffer_RequiresVerifiedAgency(t *testing.T) {
 	s := newScenario(t)
 	for _, status := range []api.AgencyStatus{api.AgencyStatusPending, api.AgencyStatusRejected, api.AgencyStatusSuspended} {
 		response := s.CreateAgency(status).Post("/offers", testserver.NewOfferInput(s.tripRequest))
@@ -36,23 +36,23 @@ func TestSubmitOffer_RequiresAVerifiedAgency(t *testing.T) {
 	}
 }
 
-func TestSubmitOffer_AcceptsTheLastInstantOfTheWindow(t *testing.T) {
+func TestSubmitOffer_AcceptsLastInstantOfWindow(t *testing.T) {
 	s := newScenario(t)
-	s.Clock.Advance(windowLength - time.Microsecond)
+	s.Clock.Advance(windowDuration - time.Microsecond)
 
 	s.sendOffer().RequireStatus(http.StatusCreated)
 }
 
 func TestSubmitOffer_RejectsClosedWindowBeforeAnyJobRuns(t *testing.T) {
 	s := newScenario(t)
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
 	problem := s.sendOffer().RequireProblem(http.StatusConflict, api.ProblemCodeWindowClosed)
 
 	assert.Equal(t, "window closed", problem.Detail)
 }
 
-func TestSubmitOffer_RejectsARequestWithASelection(t *testing.T) {
+func TestSubmitOffer_RejectsRequestWithSelection(t *testing.T) {
 	s := newScenario(t)
 	selectOffer(s.traveller, s.CreateVerifiedAgency().SubmitOffer(s.tripRequest))
 
@@ -70,11 +70,11 @@ func TestSubmitOffer_CreatesOneRowForConcurrentRetries(t *testing.T) {
 	assert.Len(t, s.listOffers(), 1)
 }
 
-func TestSubmitOffer_AnswersARetryAfterTheWindowHasClosed(t *testing.T) {
+func TestSubmitOffer_AnswersRetryAfterWindowHasClosed(t *testing.T) {
 	s := newScenario(t)
 	agent := s.agent.WithIdempotencyKey("key")
 	offer := agent.SubmitOffer(s.tripRequest)
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
 	assert.Equal(t, offer.ID, agent.SubmitOffer(s.tripRequest).ID)
 }

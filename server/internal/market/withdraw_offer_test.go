@@ -11,25 +11,20 @@ import (
 	"safarsouq/server/internal/testserver"
 )
 
-func (s scenario) suspendAgency() {
-	input := api.AgencyStatusInput{Status: api.AgencyStatusSuspended, Reason: new("Licence revoked")}
-	s.CreateReviewer().Patch("/agencies/"+s.agent.User.AgencyID.String()+"/status", input).RequireStatus(http.StatusOK)
-}
-
-func TestWithdrawOffer_ShowsTheTravellerAWithdrawnOffer(t *testing.T) {
+func TestWithdrawOffer_ShowsWithdrawnStatusToTraveller(t *testing.T) {
 	s := newScenario(t)
 
-	withdrawOffer(s.agent, s.agent.SubmitOffer(s.tripRequest))
+	s.agent.SendWithdrawal(s.agent.SubmitOffer(s.tripRequest))
 
 	assert.Equal(t, api.OfferStatusWithdrawn, s.listOffers()[0].Status)
 }
 
-func TestWithdrawOffer_CanBeRepeated(t *testing.T) {
+func TestWithdrawOffer_IsIdempotent(t *testing.T) {
 	s := newScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
 
-	first := testserver.Decode[api.Offer](withdrawOffer(s.agent, offer))
-	second := testserver.Decode[api.Offer](withdrawOffer(s.agent, offer))
+	first := testserver.Decode[api.Offer](s.agent.SendWithdrawal(offer))
+	second := testserver.Decode[api.Offer](s.agent.SendWithdrawal(offer))
 
 	assert.Equal(t, first, second)
 }
@@ -37,28 +32,28 @@ func TestWithdrawOffer_CanBeRepeated(t *testing.T) {
 func TestWithdrawOffer_RejectsClosedWindow(t *testing.T) {
 	s := newScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
-	withdrawOffer(s.agent, offer).RequireProblem(http.StatusConflict, api.ProblemCodeWindowClosed)
+	s.agent.SendWithdrawal(offer).RequireProblem(http.StatusConflict, api.ProblemCodeWindowClosed)
 }
 
-func TestWithdrawAgencyOffers_ReachesOffersWhoseWindowHasClosed(t *testing.T) {
+func TestWithdrawAgencyOffers_IncludesOffersWhoseWindowHasClosed(t *testing.T) {
 	s := newScenario(t)
 	s.agent.SubmitOffer(s.tripRequest)
-	s.Clock.Advance(windowLength)
+	s.Clock.Advance(windowDuration)
 
-	s.suspendAgency()
+	s.ApplyDecisions(s.agent, api.AgencyStatusSuspended)
 
 	assert.Equal(t, api.OfferStatusWithdrawn, s.listOffers()[0].Status)
 }
 
-func TestWithdrawAgencyOffers_TellsThePoolAndItsMembers(t *testing.T) {
+func TestWithdrawAgencyOffers_PublishesToPoolAndMemberRooms(t *testing.T) {
 	s := newPoolScenario(t)
 	offer := s.agent.SubmitOffer(s.tripRequest)
 	rooms := []model.Room{model.PoolRoom(s.poolID), model.UserRoom(s.traveller.User.ID)}
 	socket := s.traveller.OpenSocket(rooms...)
 
-	s.suspendAgency()
+	s.ApplyDecisions(s.agent, api.AgencyStatusSuspended)
 
 	assert.ElementsMatch(t, model.NewEvents(api.RealtimeEventTypeOfferWithdrawn, offer.ID, rooms...), socket.ReadEvents())
 }

@@ -35,7 +35,7 @@ func getMarchDate(day int) time.Time {
 
 type warnings = []api.OfferWarning
 
-func TestListWarnings_ComparesLegsWithTheTrip(t *testing.T) {
+func TestListWarnings_ComparesLegsWithTrip(t *testing.T) {
 	trip := model.Trip{Origin: "LHR", Destination: "DXB", DepartDate: getMarchDate(12), ReturnDate: new(getMarchDate(19))}
 	const outbound, inbound = "outbound LHR 12T13:40 DXB 13T00:40", "return DXB 19T07:45 LHR 19T11:40"
 	cases := map[string]struct {
@@ -55,7 +55,7 @@ func TestListWarnings_ComparesLegsWithTheTrip(t *testing.T) {
 	}
 }
 
-func TestListWarnings_FlagsHardConnections(t *testing.T) {
+func TestListWarnings_FlagsLayoversAndAirportChanges(t *testing.T) {
 	trip := model.Trip{Origin: "LHR", Destination: "DXB", DepartDate: getMarchDate(12)}
 	cases := map[string]struct {
 		arrival, connection string
@@ -77,7 +77,7 @@ func TestListWarnings_FlagsHardConnections(t *testing.T) {
 	}
 }
 
-func TestListWarnings_FlagsAReturnLegOnAOneWayTrip(t *testing.T) {
+func TestListWarnings_FlagsReturnLegOnOneWayTrip(t *testing.T) {
 	terms := parseTerms(t, "outbound LHR 12T09:30 DXB 12T20:30", "return DXB 19T07:45 LHR 19T11:40")
 
 	actual := terms.ListWarnings(model.Trip{Origin: "LHR", Destination: "DXB", DepartDate: getMarchDate(12)})

@@ -10,7 +10,7 @@ import (
 	"safarsouq/server/internal/model"
 )
 
-func TestNewPrice_DerivesThePricePerSeatInTheCurrencysPrecision(t *testing.T) {
+func TestNewPrice_DerivesPricePerSeatInPrecisionOfCurrency(t *testing.T) {
 	threeSeats := model.OfferTarget{Kind: api.MarketItemKindRequest, Trip: model.Trip{Adults: 2, Children: 1, Infants: 1}}
 	cases := map[api.Amount]model.Price{
 		"1250.5":    {Currency: "GBP", TotalPrice: "1250.50", PerPersonPrice: "416.83"},
@@ -30,7 +30,7 @@ func TestNewPrice_DerivesThePricePerSeatInTheCurrencysPrecision(t *testing.T) {
 	}
 }
 
-func TestNewPrice_RejectsAPoolPriceWhoseTotalExceedsTwelveDigits(t *testing.T) {
+func TestNewPrice_RejectsPoolPriceWhoseTotalExceedsTwelveDigits(t *testing.T) {
 	pool := model.OfferTarget{Kind: api.MarketItemKindPool, SeatCount: 10}
 
 	_, fieldErrors := model.NewPrice(api.OfferTermsInput{Currency: "IDR", PerPersonPrice: new("100000000000"), InfantPrice: new("0")}, pool)
@@ -39,7 +39,7 @@ func TestNewPrice_RejectsAPoolPriceWhoseTotalExceedsTwelveDigits(t *testing.T) {
 	assert.Equal(t, api.FieldError{Field: "perPersonPrice", Code: api.FieldErrorCodeTooLarge, Limit: new(99_999_999_999)}, fieldErrors[0])
 }
 
-func TestSortOffers_GroupsOtherCurrenciesAfterThePreferredOne(t *testing.T) {
+func TestSortOffers_GroupsOtherCurrenciesAfterPreferredOne(t *testing.T) {
 	newOffer := func(currency string, totalPrice api.Amount) api.Offer {
 		return api.Offer{Status: api.OfferStatusActive, Currency: currency, TotalPrice: totalPrice}
 	}

@@ -82,7 +82,7 @@ func TestEmail_LinksToScreenOfItsTopic(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	cancelled, booking, approvedAgent := server.CreateOfferFixture(), server.CreateBooking(), server.RegisterAgency()
-	cancelled.Traveller.Post("/requests/"+cancelled.TripRequest.ID.String()+"/cancel", nil)
+	cancelled.Traveller.SendCancellation(cancelled.TripRequest)
 	markRead(booking.Traveller, nil)
 	booking.SendMessage(booking.Agent, "Hello")
 	server.ApplyDecisions(approvedAgent, api.AgencyStatusVerified)

@@ -52,7 +52,7 @@ func TestQueueEmails_SendsOneEmailPerRequest(t *testing.T) {
 	assert.Len(t, readEmailsAfter(server, fixture.Traveller, emailDelay), 2)
 }
 
-func TestQueueEmails_WaitsThirtyMinutesBetweenEmailsOfOneRequest(t *testing.T) {
+func TestQueueEmails_Waits30MinutesBetweenEmailsOfOneRequest(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	fixture := server.CreateOfferFixture()

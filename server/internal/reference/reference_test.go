@@ -7,19 +7,19 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestEveryAirportHasAnEmbeddedTimeZone(t *testing.T) {
+func TestAirports_HaveEmbeddedTimeZone(t *testing.T) {
 	for code, airport := range airportsByCode {
 		assert.NotNil(t, airport.Location(), "airport %s, time zone %s", code, airport.TimeZone)
 	}
 }
 
-func TestEveryAirportIsInAKnownCountry(t *testing.T) {
+func TestAirports_HaveKnownCountry(t *testing.T) {
 	for code, airport := range airportsByCode {
 		assert.True(t, IsCountry(airport.Country), "airport %s, country %s", code, airport.Country)
 	}
 }
 
-func TestEveryCountryHasACurrencyWithAKnownPrecision(t *testing.T) {
+func TestCountries_HaveCurrencyWithKnownPrecision(t *testing.T) {
 	for code := range countriesByCode {
 		_, ok := currency.GetDigits(GetCurrency(code))
 

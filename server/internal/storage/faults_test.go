@@ -21,8 +21,7 @@ import (
 
 func waitForFileCount(t *testing.T, server *testserver.Server, expected int) {
 	t.Helper()
-	hasExpectedCount := func() bool { return len(server.ListStoredFiles()) == expected }
-	require.Eventually(t, hasExpectedCount, testserver.WaitTimeout, 5*time.Millisecond, "expected %d stored files", expected)
+	testserver.WaitUntil(t, func() bool { return len(server.ListStoredFiles()) == expected })
 }
 
 func setFileAge(t *testing.T, server *testserver.Server, fileID uuid.UUID, age time.Duration) {

@@ -74,6 +74,14 @@ func WithTotalPrice(currency string, amount api.Amount) func(*api.SubmitOfferInp
 	return func(input *api.SubmitOfferInput) { input.Currency, input.TotalPrice = currency, &amount }
 }
 
+// WithOneWayFlight returns an override that leaves an offer one daytime flight on date.
+func WithOneWayFlight(date api.CalendarDate) func(*api.SubmitOfferInput) {
+	return func(input *api.SubmitOfferInput) {
+		input.Segments = input.Segments[:1]
+		input.Segments[0].DepartAt, input.Segments[0].ArriveAt = date.String()+"T09:00", date.String()+"T20:00"
+	}
+}
+
 // PostTripRequest posts NewTripRequestInput and requires success.
 func (c *Client) PostTripRequest(overrides ...func(*api.TripRequestInput)) api.TripRequest {
 	c.t.Helper()
@@ -90,6 +98,18 @@ func (c *Client) SubmitOffer(tripRequest api.TripRequest, overrides ...func(*api
 func (c *Client) ReviseOffer(offer api.Offer, overrides ...func(*api.SubmitOfferInput)) api.Offer {
 	c.t.Helper()
 	return Decode[api.Offer](c.Put("/offers/"+offer.ID.String(), NewRevisionInput(offer, overrides...)))
+}
+
+// SendWithdrawal asks to withdraw offer.
+func (c *Client) SendWithdrawal(offer api.Offer) *Response {
+	c.t.Helper()
+	return c.Post("/offers/"+offer.ID.String()+"/withdraw", nil)
+}
+
+// SendCancellation asks to cancel tripRequest.
+func (c *Client) SendCancellation(tripRequest api.TripRequest) *Response {
+	c.t.Helper()
+	return c.Post("/requests/"+tripRequest.ID.String()+"/cancel", nil)
 }
 
 // GetTripRequest returns the current state of one of the client's requests.

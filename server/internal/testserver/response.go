@@ -90,14 +90,3 @@ func (r *Response) assertMatchesSpec(request *http.Request) {
 	err = openapi3filter.ValidateResponse(r.t.Context(), input.SetBodyBytes(r.Body))
 	assert.NoError(r.t, err, "response of %s %s", request.Method, request.URL.Path)
 }
-
-// RunConcurrently starts the calls together and returns their responses in the same order.
-func RunConcurrently(calls ...func() *Response) []*Response {
-	responses := make([]*Response, len(calls))
-	var group sync.WaitGroup
-	for index, call := range calls {
-		group.Go(func() { responses[index] = call() })
-	}
-	group.Wait()
-	return responses
-}
