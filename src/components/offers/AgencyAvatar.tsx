@@ -6,6 +6,7 @@ import { Icon, Text } from '../ui';
 const TONES: Tone[] = ['info', 'accent', 'success'];
 /** Keeps two Arabic initials from joining into a word. */
 const ZERO_WIDTH_NON_JOINER = '\u200C';
+const ARABIC_DEFINITE_ARTICLE = /^ال/;
 
 interface AgencyAvatarProps {
   agencyId: string;
@@ -58,6 +59,7 @@ function getInitials(name: string): string {
   const words = name.match(/[\p{L}\p{N}]+/gu) ?? [];
   return words
     .slice(0, 2)
+    .map(word => word.replace(ARABIC_DEFINITE_ARTICLE, ''))
     .map(([initial]) => initial?.toUpperCase())
     .join(ZERO_WIDTH_NON_JOINER);
 }

@@ -21,7 +21,7 @@ export function AgencyName({
       </Text>
       {isVerified && (
         <View accessible role="img" aria-label={t('verified')}>
-          <Icon name="check-decagram" size={16} color="info" />
+          <Icon name="check-decagram" size={16} color="info" alignWith="body" />
         </View>
       )}
     </View>
@@ -29,6 +29,6 @@ export function AgencyName({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
   name: { flexShrink: 1 },
 });

@@ -7,11 +7,13 @@ import { getOfferState } from '../../libs/offers';
 import { spacing } from '../../libs/theme';
 import type { Offer } from '../../types/api.generated';
 import { Text } from '../ui';
+import { useOfferTexts } from './useOfferTexts';
 
 /** The total, with the previous total struck through and the price per person. */
 export function OfferPrice({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation('offers');
   const { formatPrice } = useFormatters();
+  const perPersonPrice = useOfferTexts().describePerPersonPrice(offer);
   const isCompact = useIsCompactWindow();
   const { currency, previousTotalPrice } = offer;
   const previousPrice =
@@ -39,9 +41,11 @@ export function OfferPrice({ offer }: { offer: Offer }): ReactElement {
             {previousPrice}
           </Text>
         ) : null}
-        <Text variant="footnote" color="textMuted">
-          {t('each', { price: formatPrice(offer.perPersonPrice, currency) })}
-        </Text>
+        {perPersonPrice ? (
+          <Text variant="footnote" color="textMuted">
+            {perPersonPrice}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isolateText, useFormatters } from '../../libs/format';
 import { useLocale } from '../../libs/i18n';
+import { compareAmounts } from '../../libs/money';
 import { getAirlineName } from '../../libs/reference';
 import type { Leg, Offer, Segment } from '../../types/api.generated';
 
@@ -10,6 +11,8 @@ interface OfferTexts {
   describeAirlines(leg: Leg, segments: Segment[]): string;
   /** The whole leg as screen readers announce it. */
   describeLeg(leg: Leg, segments: Segment[]): string;
+  /** "£542 each", or undefined if it would only repeat the total. */
+  describePerPersonPrice(offer: Offer): string | undefined;
   describeCheckedBag(offer: Pick<Offer, 'checkedBagKg'>): string;
   describeCabinBag(offer: Pick<Offer, 'cabinBag'>): string;
   /** "4 stars · Breakfast" */
@@ -25,8 +28,14 @@ export function getLegSegments(leg: Leg, segments: Segment[]): Segment[] {
 export function useOfferTexts(): OfferTexts {
   const { t } = useTranslation(['offers', 'trip']);
   const { locale, isRtl } = useLocale();
-  const { formatCity, formatDuration, formatInstant, joinFacts, joinList } =
-    useFormatters();
+  const {
+    formatCity,
+    formatDuration,
+    formatInstant,
+    formatPrice,
+    joinFacts,
+    joinList,
+  } = useFormatters();
 
   function describeStops(leg: Leg, segments: Segment[]): string {
     const [firstSegment] = getLegSegments(leg, segments);
@@ -62,6 +71,10 @@ export function useOfferTexts(): OfferTexts {
         duration: formatDuration(leg.durationMinutes),
         stops: describeStops(leg, segments),
       }),
+    describePerPersonPrice: ({ perPersonPrice, totalPrice, currency }) =>
+      compareAmounts(perPersonPrice, totalPrice) === 0
+        ? undefined
+        : t('each', { price: formatPrice(perPersonPrice, currency) }),
     describeCheckedBag: ({ checkedBagKg }) =>
       checkedBagKg > 0
         ? t('checkedBag', { kilograms: checkedBagKg })

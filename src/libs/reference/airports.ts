@@ -34,16 +34,21 @@ export function getAirportName(airportCode: string, locale: Locale): string {
   return airport ? getLocalizedName(airport, locale) : airportCode;
 }
 
-/** Returns the name to show after the city: "Heathrow" for "London Heathrow Airport". */
+/**
+ * Returns the name to show after the city: "Heathrow" for "London Heathrow Airport", and an empty
+ * string for "Istanbul Airport".
+ */
 export function getShortAirportName(
   airportCode: string,
   locale: Locale,
 ): string {
-  const fullName = getAirportName(airportCode, locale);
-  const name = fullName.replace(/^مطار | Airport$/, '');
+  const name = getAirportName(airportCode, locale).replace(
+    /^مطار | Airport$/,
+    '',
+  );
   const city = getCityName(airportCode, locale);
   if (name === city) {
-    return fullName;
+    return '';
   }
   return name.startsWith(`${city} `) ? name.slice(city.length + 1) : name;
 }

@@ -31,6 +31,15 @@ describe('Compare', () => {
     expect(screen.getByText('+£152')).toBeOnTheScreen();
   });
 
+  it('omits a price per person that equals the total', async () => {
+    await compareOffers([
+      { ...cedarOffer, perPersonPrice: cedarOffer.totalPrice },
+      marsaOffer,
+    ]);
+
+    expect(screen.queryByText('£1,084 each')).not.toBeOnTheScreen();
+  });
+
   it('does not mark a lowest price that has a warning', async () => {
     await compareOffers([
       { ...cedarOffer, warnings: ['different_dates'] },

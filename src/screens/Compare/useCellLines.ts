@@ -63,9 +63,7 @@ export function useCellLines(): CellLines {
         ),
         ...toLines(
           'secondary',
-          t('offers:each', {
-            price: format.formatPrice(offer.perPersonPrice, currency),
-          }),
+          texts.describePerPersonPrice(offer),
           compareAmounts(totalPrice, lowestPrice) > 0 &&
             t('more', {
               price: format.formatPrice(

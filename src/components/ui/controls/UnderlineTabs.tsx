@@ -71,7 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
   compactTouchTarget: {
     minWidth: sizes.touchTarget,
     alignItems: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.sm,
   },
   tab: {
     flexDirection: 'row',

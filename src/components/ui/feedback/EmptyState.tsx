@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactWindow } from '../../../libs/hooks/useIsCompactWindow';
 import { radius, spacing, toneColors, useTheme } from '../../../libs/theme';
 import type { Tone } from '../../../libs/theme';
 import type { IconName } from '../content/Icon';
@@ -27,6 +28,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const circleSize = useIsCompactWindow() ? 60 : 92;
 
   return (
     <View style={styles.container}>
@@ -36,7 +38,7 @@ export function EmptyState({
           { borderColor: colors[toneColors[tone].background] },
         ]}
       >
-        <IconCircle icon={icon} tone={tone} size={92} />
+        <IconCircle icon={icon} tone={tone} size={circleSize} />
       </View>
       <View style={styles.texts}>
         <Text role="heading" variant="title" align="center">
