@@ -21,19 +21,19 @@ export function Scrim(): ReactElement {
             stopOpacity={0.72}
           />
           <Stop
-            offset={0.35}
+            offset={0.3}
             stopColor={colors.imageBackground}
             stopOpacity={0.45}
           />
           <Stop
-            offset={0.7}
+            offset={0.6}
             stopColor={colors.imageBackground}
             stopOpacity={0}
           />
         </LinearGradient>
         <LinearGradient id={bottomGradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop
-            offset={0.45}
+            offset={0.6}
             stopColor={colors.imageBackground}
             stopOpacity={0}
           />
