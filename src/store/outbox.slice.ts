@@ -68,9 +68,8 @@ export const outboxSlice = createSlice({
       .addMatcher(
         messagesApi.endpoints.listMessages.matchFulfilled,
         (state, { payload }) => {
-          const history = payload.pages.flatMap(page => page.items);
           state.messages = state.messages.filter(
-            message => !isInHistory(message, history),
+            message => !isInHistory(message, payload.items),
           );
         },
       ),

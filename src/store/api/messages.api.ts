@@ -5,22 +5,27 @@ import type {
   MessagesReadInput,
 } from '../../types/api.generated';
 import { api, LIST } from './api';
-import {
-  cursorPagination,
-  type Cursor,
-  type Idempotent,
-} from './requestOptions';
+import type { Idempotent } from './requestOptions';
 
 const PAGE_SIZE = 50;
 
 export const messagesApi = api.injectEndpoints({
   endpoints: build => ({
-    listMessages: build.infiniteQuery<MessagePage, string, Cursor>({
-      infiniteQueryOptions: cursorPagination,
-      query: ({ queryArg: bookingId, pageParam: cursor }) => ({
+    listMessages: build.query<MessagePage, string>({
+      query: bookingId => ({
+        url: `/bookings/${bookingId}/messages`,
+        params: { limit: PAGE_SIZE },
+      }),
+    }),
+    listOlderMessages: build.query<
+      MessagePage,
+      { bookingId: string; cursor: string }
+    >({
+      query: ({ bookingId, cursor }) => ({
         url: `/bookings/${bookingId}/messages`,
         params: { limit: PAGE_SIZE, cursor },
       }),
+      keepUnusedDataFor: 0,
     }),
     sendMessage: build.mutation<
       Message,
@@ -53,5 +58,8 @@ export const messagesApi = api.injectEndpoints({
   }),
 });
 
-export const { useListMessagesInfiniteQuery, useMarkMessagesReadMutation } =
-  messagesApi;
+export const {
+  useListMessagesQuery,
+  useLazyListOlderMessagesQuery,
+  useMarkMessagesReadMutation,
+} = messagesApi;

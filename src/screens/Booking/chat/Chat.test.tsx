@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createBookingApp } from '../../../../dev/testing/createBookingApp';
+import type { TestApp } from '../../../../dev/testing/createTestApp';
+import { ProblemError } from '../../../../dev/testing/fakeApiServer';
 import { waitForCalls } from '../../../../dev/testing/recordings';
 import { pressButton } from '../../../../dev/testing/userActions';
 import { buildMessage } from '../../../../dev/testing/fixtures/bookings';
@@ -84,25 +86,95 @@ describe('reading a chat', () => {
     expect(screen.getAllByText(/^(Today|Yesterday)$/)).toHaveLength(2);
   });
 
-  it('loads older messages at the end of the list', async () => {
-    const app = await createBookingApp();
-    app.api.setResponse(LIST_ROUTE, ({ query }) =>
-      query.cursor
-        ? buildPage([buildMessage(1)])
-        : buildPage([buildMessage(2)], '2'),
-    );
-    await app.openSection('chat');
-
-    fireEvent(await screen.findByText('Text 2'), 'endReached');
-
-    expect(await screen.findByText('Text 1')).toBeOnTheScreen();
-  });
-
   it('has no composer after the other party is deleted', async () => {
     await openChat([buildMessage(1)], { agencyName: '', allowedActions: [] });
 
     expect(screen.getByText(/^Chat closed/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+  });
+});
+
+describe('a chat with several pages', () => {
+  /** Serves messages `newestSequence` to 1, two per page. */
+  function serveMessages({ api }: TestApp, newestSequence: number) {
+    api.setResponse(LIST_ROUTE, ({ query }) => {
+      const sequence = Number(query.cursor ?? newestSequence);
+      const sequences = [sequence, sequence - 1].filter(value => value > 0);
+      return buildPage(
+        sequences.map(value => buildMessage(value)),
+        sequence > 2 ? String(sequence - 2) : null,
+      );
+    });
+  }
+
+  async function receiveMessages(app: TestApp, newestSequence: number) {
+    serveMessages(app, newestSequence);
+    app.sockets.replayEvent({
+      type: 'chat.message',
+      room: 'booking:booking-1',
+      resourceId: 'booking-1',
+    });
+    await screen.findByText(`Text ${newestSequence}`);
+  }
+
+  async function openTwoPages() {
+    const app = await createBookingApp();
+    serveMessages(app, 4);
+    await app.openSection('chat');
+    fireEvent(await screen.findByText('Text 4'), 'endReached');
+    await screen.findByText('Text 1');
+    return app;
+  }
+
+  function getShownSequences() {
+    return screen
+      .getAllByText(/^Text \d$/)
+      .map(text => Number(text.children.join('').at(-1)));
+  }
+
+  it('keeps the older pages when a message arrives', async () => {
+    const app = await openTwoPages();
+
+    await receiveMessages(app, 5);
+
+    expect(getShownSequences()).toEqual([5, 4, 3, 2, 1]);
+  });
+
+  it('refetches only the newest page when a message arrives', async () => {
+    const app = await openTwoPages();
+
+    await receiveMessages(app, 5);
+
+    expect(
+      app.api.getCalls(LIST_ROUTE).filter(call => call.query.cursor),
+    ).toHaveLength(1);
+  });
+
+  it('leaves no gap after missing more than a page', async () => {
+    const app = await openTwoPages();
+    await receiveMessages(app, 8);
+
+    fireEvent(screen.getByText('Text 8'), 'endReached');
+
+    await screen.findByText('Text 5');
+    expect(getShownSequences()).toEqual([8, 7, 6, 5]);
+  });
+
+  it('retries an older page that failed to load', async () => {
+    const app = await openChat();
+    await receiveMessages(app, 4);
+    app.api.setResponse(LIST_ROUTE, ({ query }) => {
+      if (query.cursor) {
+        serveMessages(app, 4);
+        throw new ProblemError({ status: 503, code: 'unavailable' });
+      }
+      return buildPage([buildMessage(4), buildMessage(3)], '2');
+    });
+    fireEvent(screen.getByText('Text 4'), 'endReached');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Text 1')).toBeOnTheScreen();
   });
 });
 

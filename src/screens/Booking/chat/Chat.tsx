@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,14 +7,13 @@ import { useOtherPartyName, usePartyRole } from '../../../components/bookings';
 import { QueryView } from '../../../components/data';
 import { Divider, EmptyState, Text } from '../../../components/ui';
 import { spacing } from '../../../libs/theme';
-import { useListMessagesInfiniteQuery } from '../../../store/api/messages.api';
-import { useLiveRefetch } from '../../../store/hooks';
 import type { Booking } from '../../../types/api.generated';
 import { ChatSkeleton } from './ChatSkeleton';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { ReconnectingLine } from './ReconnectingLine';
 import { useChatMessages } from './useChatMessages';
+import { useMessageHistory } from './useMessageHistory';
 import { useUnreadMessages } from './useUnreadMessages';
 
 export function Chat({ booking }: { booking: Booking }): ReactElement {
@@ -22,15 +21,9 @@ export function Chat({ booking }: { booking: Booking }): ReactElement {
   const insets = useSafeAreaInsets();
   const role = usePartyRole();
   const name = useOtherPartyName(booking);
-  const query = useListMessagesInfiniteQuery(booking.id);
-  useLiveRefetch(query, `booking:${booking.id}`, ['chat.message']);
-  const pages = query.currentData?.pages;
-  const history = useMemo(
-    () => pages?.flatMap(page => page.items) ?? [],
-    [pages],
-  );
-  const messages = useChatMessages(booking.id, history);
-  const firstUnreadSequence = useUnreadMessages(booking, history);
+  const history = useMessageHistory(booking.id);
+  const messages = useChatMessages(booking.id, history.messages);
+  const firstUnreadSequence = useUnreadMessages(booking, history.messages);
   const canSend = booking.allowedActions.includes('send_message');
 
   return (
@@ -44,14 +37,17 @@ export function Chat({ booking }: { booking: Booking }): ReactElement {
       <View style={styles.fill}>
         {messages.length > 0 ? (
           <MessageList
-            query={query}
+            history={history}
             messages={messages}
             otherPartyName={name}
             firstUnreadSequence={firstUnreadSequence}
           />
         ) : (
           <ScrollView contentContainerStyle={styles.placeholder}>
-            <QueryView query={query} skeleton={<ChatSkeleton />}>
+            <QueryView
+              query={history.newestPageQuery}
+              skeleton={<ChatSkeleton />}
+            >
               {() => (
                 <EmptyState
                   icon="message-text-outline"

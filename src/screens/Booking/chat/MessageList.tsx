@@ -4,7 +4,7 @@ import { RefetchErrorNotice } from '../../../components/data';
 import { spacing, useTheme } from '../../../libs/theme';
 import { buildChatRows, type ChatMessage, type ChatRow } from './chatRows';
 import { MessageRow } from './MessageRow';
-import { useOlderMessages, type MessagesQuery } from './useOlderMessages';
+import type { MessageHistory } from './useMessageHistory';
 
 /** New messages scroll into view only while the list is within 80 points of its end. */
 const VISIBLE_POSITION = {
@@ -13,22 +13,21 @@ const VISIBLE_POSITION = {
 };
 
 interface MessageListProps {
-  query: MessagesQuery;
-  /** Newest first. */
+  history: MessageHistory;
+  /** The outbox and then `history`, newest first. */
   messages: ChatMessage[];
   otherPartyName: string;
   firstUnreadSequence: number | undefined;
 }
 
 export function MessageList({
-  query,
+  history: { hasOlderMessages, newestPageQuery, olderPageQuery },
   messages,
   otherPartyName,
   firstUnreadSequence,
 }: MessageListProps): ReactElement {
   const { colors } = useTheme();
   const listRef = useRef<FlatList<ChatRow>>(null);
-  const requestOlderMessages = useOlderMessages(query);
   const rows = useMemo(() => buildChatRows(messages), [messages]);
   const sendingKey = rows.find(row => row.message.delivery === 'sending')?.key;
 
@@ -38,8 +37,8 @@ export function MessageList({
     }
   }, [sendingKey]);
 
-  const olderMessagesStatus = query.isFetchNextPageError ? (
-    <RefetchErrorNotice query={{ ...query, refetch: query.fetchNextPage }} />
+  const olderMessagesStatus = olderPageQuery.isError ? (
+    <RefetchErrorNotice query={olderPageQuery} />
   ) : (
     <ActivityIndicator color={colors.accent} />
   );
@@ -63,16 +62,14 @@ export function MessageList({
       initialNumToRender={20}
       // On Android, clipping disables text selection in the rows.
       removeClippedSubviews={false}
-      onEndReached={requestOlderMessages}
+      onEndReached={olderPageQuery.refetch}
       maintainVisibleContentPosition={VISIBLE_POSITION}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        query.isFetchNextPageError ? null : <RefetchErrorNotice query={query} />
-      }
+      ListHeaderComponent={<RefetchErrorNotice query={newestPageQuery} />}
       ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={query.hasNextPage ? olderMessagesStatus : null}
+      ListFooterComponent={hasOlderMessages ? olderMessagesStatus : null}
     />
   );
 }
