@@ -12,7 +12,7 @@ import {
   launchOfferEditor,
   pasteItinerary,
 } from '../../../../dev/testing/offerEditor';
-import { pressButton } from '../../../../dev/testing/userActions';
+import { fillField, pressButton } from '../../../../dev/testing/userActions';
 
 async function pickTime(label: string, time: string) {
   await pressButton(label);
@@ -137,6 +137,25 @@ describe('entering a flight', () => {
 
     expect(await screen.findByLabelText('Flight number')).toHaveDisplayValue(
       '2',
+    );
+  });
+
+  it('adds a missing first flight before its connection', async () => {
+    const app = await launchOfferEditor();
+    await pasteItinerary('GF 512 12MAR BAHDXB 2035 2250');
+    await pressButton('Use 1 flight');
+
+    await pressButton('Add connecting flight');
+    await fillField('Flight number', '2');
+    await pickTime('Departure time', '09:30');
+    await pickTime('Arrival time', '19:05');
+    await pressButton('Save flight');
+
+    await waitFor(() =>
+      expect(getPreviewedSegments(app)).toMatchObject([
+        { from: 'LHR', to: 'BAH' },
+        { from: 'BAH', to: 'DXB' },
+      ]),
     );
   });
 

@@ -12,7 +12,7 @@ import {
 import { useFormatters } from '../../../libs/format';
 import { createStyles, radius, sizes, spacing } from '../../../libs/theme';
 import type { OfferPreview, SegmentInput } from '../../../types/api.generated';
-import type { RequestedLeg } from './segments';
+import { findRouteGap, type RequestedLeg } from './segments';
 import { SegmentSummary } from './SegmentSummary';
 
 interface LegEditorProps {
@@ -87,7 +87,7 @@ export function LegEditor({
           </View>
         );
       })}
-      {legSegments.at(-1)?.to !== requestedLeg.to && (
+      {findRouteGap(requestedLeg, segments) && (
         <Button
           label={t(
             firstSegment ? 'flights.addConnection' : `flights.add.${direction}`,

@@ -8,7 +8,7 @@ import {
 } from '../../../libs/format';
 import { findAirport } from '../../../libs/reference';
 import type { SegmentInput } from '../../../types/api.generated';
-import type { RequestedLeg } from './segments';
+import { findRouteGap, type RequestedLeg } from './segments';
 
 /** A flight across time zones can land some hours before its local departure time, on the same day. */
 const MAX_SAME_DAY_HOURS_GAINED = 10;
@@ -31,22 +31,21 @@ export function toSegmentValues({
   return { ...flight, departDate, departTime, arriveDate, arriveTime };
 }
 
-/** Prefills the next flight of `requestedLeg`, from where and when its last flight lands. */
+/** Prefills the flight that `requestedLeg` lacks, from where and when the flight before it lands. */
 export function getNextSegmentValues(
   requestedLeg: RequestedLeg,
   segments: SegmentInput[],
 ): SegmentValues {
-  const previous = segments
-    .filter(segment => segment.leg === requestedLeg.direction)
-    .at(-1);
+  const gap = findRouteGap(requestedLeg, segments);
+  const previous = gap?.previous;
   const date =
     (previous && toSegmentValues(previous).arriveDate) || requestedLeg.date;
   return {
     leg: requestedLeg.direction,
     airline: (previous ?? segments[0])?.airline ?? '',
     flightNo: '',
-    from: previous?.to ?? requestedLeg.from,
-    to: requestedLeg.to,
+    from: gap?.from ?? '',
+    to: gap?.to ?? '',
     departDate: date,
     departTime: '',
     arriveDate: date,

@@ -50,12 +50,50 @@ export function hasLeg(
   return segments.some(segment => segment.leg === direction);
 }
 
+/** A part of a requested leg that no segment covers. */
+export interface RouteGap {
+  from: string;
+  to: string;
+  /** The segment that lands at `from`. */
+  previous: SegmentInput | undefined;
+}
+
+/** Returns the last gap in `requestedLeg`, or `undefined` if `segments` connect its airports. */
+export function findRouteGap(
+  requestedLeg: RequestedLeg,
+  segments: SegmentInput[],
+): RouteGap | undefined {
+  const legSegments = segments.filter(
+    segment => segment.leg === requestedLeg.direction,
+  );
+  return [undefined, ...legSegments]
+    .map((previous, nextIndex) => ({
+      from: previous?.to ?? requestedLeg.from,
+      to: legSegments[nextIndex]?.from ?? requestedLeg.to,
+      previous,
+    }))
+    .filter(({ from, to }) => from !== to)
+    .at(-1);
+}
+
 /** Puts outbound segments before return segments, and keeps the order within each leg. */
 export function sortByLeg(segments: SegmentInput[]): SegmentInput[] {
   return [
     ...segments.filter(segment => segment.leg === 'outbound'),
     ...segments.filter(segment => segment.leg === 'return'),
   ];
+}
+
+/** Adds `segment` before the flight that it connects to, or else at the end of its leg. */
+export function insertSegment(
+  segments: SegmentInput[],
+  segment: SegmentInput,
+): SegmentInput[] {
+  const nextIndex = segments.findIndex(
+    ({ leg, from }) => leg === segment.leg && from === segment.to,
+  );
+  const index = nextIndex === -1 ? segments.length : nextIndex;
+  return [...segments.slice(0, index), segment, ...segments.slice(index)];
 }
 
 /** Replaces the legs that `pastedSegments` cover, so that each leg can be pasted separately. */

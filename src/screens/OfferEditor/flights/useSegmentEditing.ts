@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useSheet } from '../../../components/ui';
 import type { SegmentInput } from '../../../types/api.generated';
-import { sortByLeg, type RequestedLeg } from './segments';
+import { insertSegment, sortByLeg, type RequestedLeg } from './segments';
 import {
   getNextSegmentValues,
   toSegmentValues,
@@ -34,14 +34,8 @@ export function useSegmentEditing(
   // A swipe dismisses the sheet, so a half-entered segment is kept for its next opening.
   const unsavedSegment = useRef<{ index: number; values: SegmentValues }>(null);
 
-  function spliceSegment(index: number, replacements: SegmentInput[]): void {
-    onChange(
-      sortByLeg([
-        ...segments.slice(0, index),
-        ...replacements,
-        ...segments.slice(index + 1),
-      ]),
-    );
+  function saveSegments(nextSegments: SegmentInput[]): void {
+    onChange(sortByLeg(nextSegments));
     unsavedSegment.current = null;
     sheet.close();
   }
@@ -56,7 +50,7 @@ export function useSegmentEditing(
       initialValues: canResume
         ? unsaved.values
         : getNextSegmentValues(requestedLeg, segments),
-      onSave: segment => spliceSegment(index, [segment]),
+      onSave: segment => saveSegments(insertSegment(segments, segment)),
       onChange: values => {
         unsavedSegment.current = { index, values };
       },
@@ -65,11 +59,13 @@ export function useSegmentEditing(
   }
 
   function editSegment(index: number, segment: SegmentInput): void {
+    const before = segments.slice(0, index);
+    const after = segments.slice(index + 1);
     setEditedSegment({
       index,
       initialValues: toSegmentValues(segment),
-      onSave: savedSegment => spliceSegment(index, [savedSegment]),
-      onRemove: () => spliceSegment(index, []),
+      onSave: savedSegment => saveSegments([...before, savedSegment, ...after]),
+      onRemove: () => saveSegments([...before, ...after]),
     });
     sheet.open();
   }
