@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
+  clickTab,
   createTraveller,
   expect,
   postTripRequest,
@@ -8,7 +9,7 @@ import {
 } from './support';
 
 async function openAccountRow(page: Page, name: string) {
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await clickTab(page, 'Account');
   await page.getByRole('button', { name }).click();
 }
 

@@ -1,9 +1,11 @@
 import {
   advanceClock,
+  clickTab,
   createTraveller,
   createVerifiedAgency,
   expect,
   HOUR_SECONDS,
+  pickDateOrTime,
   postTripRequest,
   stallApi,
   submitOffer,
@@ -97,14 +99,8 @@ test('a flight entered by hand shows the duration that the server derives', asyn
   await page.getByRole('button', { name: 'Airline' }).click();
   await page.getByRole('button', { name: 'Emirates, EK' }).click();
   await page.getByLabel('Flight number').fill('2');
-  for (const [name, time] of [
-    ['Departure time', '13:40'],
-    ['Arrival time', '00:40'],
-  ] as const) {
-    await page.getByRole('button', { name }).click();
-    await page.getByRole('textbox', { name }).fill(time);
-    await page.keyboard.press('Enter');
-  }
+  await pickDateOrTime(page, 'Departure time', '13:40');
+  await pickDateOrTime(page, 'Arrival time', '00:40');
   await page.getByRole('button', { name: 'Save flight' }).click();
 
   await expect(
@@ -117,7 +113,7 @@ test('a request posted while Market is open is announced, then listed', async ({
 }) => {
   const traveller = await createTraveller();
   const page = await openApp(await createVerifiedAgency());
-  await page.getByRole('tab', { name: 'Pools' }).click();
+  await clickTab(page, 'Pools');
   await expect(
     page.getByRole('button', { name: /members/ }).first(),
   ).toBeVisible();

@@ -1,26 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { i18n } from 'i18next';
 import {
   buildPdfFile,
+  clickButton,
   createAuthorizedApi,
   createPendingAgency,
   createTraveller,
   createUniqueEmail,
   expect,
+  fillField,
   postTripRequest,
   reviewer,
   submitOffer,
   test,
   type TestUser,
+  type Translate,
 } from './support';
 import {
-  clickButton,
   completeProfile,
   createAccount,
   enterEmailCode,
   fillAgencyDetails,
-  fillField,
   openAgencyReview,
   pickDocument,
 } from './support/onboarding';
@@ -29,7 +29,7 @@ const LEGAL_NAME = 'Wadi Journeys';
 const LICENCE_FILE_NAME = 'رخصة.pdf';
 
 /** Goes through every screen from the first slide to "Pending verification". */
-async function registerAgency(page: Page, t: i18n['t']): Promise<TestUser> {
+async function registerAgency(page: Page, t: Translate): Promise<TestUser> {
   const credentials = { email: createUniqueEmail(), password: randomUUID() };
   await createAccount(page, t, 'agent', credentials);
   await enterEmailCode(page, t, credentials.email);

@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import {
   buildPdfFile,
+  clickButton,
+  clickTab,
   createBooking,
   createTraveller,
   createVerifiedAgency,
@@ -12,7 +14,6 @@ import {
   test,
 } from './support';
 import { fillPassports, openPassportForm } from './support/selection';
-import { clickButton, clickTab } from './support/controls';
 import {
   attachTicket,
   getStatusTimeline,

@@ -1,6 +1,7 @@
 import type { UnreadCounts } from '../src/types/api.generated';
 import {
   advanceClock,
+  clickTab,
   createTraveller,
   createVerifiedAgency,
   expect,
@@ -10,12 +11,13 @@ import {
   submitOffer,
   test,
 } from './support';
+import { signInWithPassword } from './support/onboarding';
 
 test("a new offer's banner opens its request", async ({ openApp }) => {
   const traveller = await createTraveller();
   const tripRequest = await postTripRequest(traveller);
   const page = await openApp(traveller);
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await clickTab(page, 'Account');
 
   await submitOffer(await createVerifiedAgency(), tripRequest);
   await page.getByRole('button', { name: 'New offer for Dubai' }).click();
@@ -49,7 +51,7 @@ test('an offer sends no notification while its setting is off', async ({
 }) => {
   const traveller = await createTraveller();
   const page = await openApp(traveller);
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await clickTab(page, 'Account');
   await page.getByRole('button', { name: 'Notification settings' }).click();
   await Promise.all([
     page.waitForResponse('/api/me/settings'),
@@ -69,6 +71,7 @@ test('an offer sends no notification while its setting is off', async ({
 
 test("an email's link opens its request after sign-in @clock", async ({
   openApp,
+  t,
 }) => {
   const traveller = await createTraveller();
   await submitOffer(
@@ -79,11 +82,7 @@ test("an email's link opens its request after sign-in @clock", async ({
   const page = await openApp();
 
   await page.goto(`/#${await followEmailLink(traveller.email)}`);
-  await page.getByRole('button', { name: 'Skip' }).click();
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  await page.getByLabel('Email', { exact: true }).fill(traveller.email);
-  await page.getByLabel('Password', { exact: true }).fill(traveller.password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await signInWithPassword(page, t, traveller);
 
   await expect(page.getByText('1 live offer')).toBeVisible();
 });

@@ -3,6 +3,8 @@ import type {
   PassportInput,
 } from '../src/types/api.generated';
 import {
+  clickButton,
+  clickTab,
   createTraveller,
   createVerifiedAgency,
   expect,
@@ -13,7 +15,6 @@ import {
   type TestUser,
 } from './support';
 import { fillPassports, openPassportForm } from './support/selection';
-import { clickButton, clickTab } from './support/controls';
 import { getStatusTimeline } from './support/workspace';
 
 /** No other test posts this route and cabin, so the pool holds only this test's members. */

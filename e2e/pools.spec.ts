@@ -1,4 +1,10 @@
-import { createTraveller, expect, postTripRequest, test } from './support';
+import {
+  clickTab,
+  createTraveller,
+  expect,
+  postTripRequest,
+  test,
+} from './support';
 import { TripForm } from './support/tripForm';
 
 test("joining a pool from the Pools tab updates its founder's open list", async ({
@@ -16,7 +22,7 @@ test("joining a pool from the Pools tab updates its founder's open list", async 
   const page = await openApp(await createTraveller());
   const form = new TripForm(page);
 
-  await page.getByRole('tab', { name: 'Pools' }).click();
+  await clickTab(page, 'Pools');
   await form.chooseAirport('origin', 'INV');
   await form.getField('Join').click();
   await form.chooseDates('depart', [departDate, returnDate!]);

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TripRequestPage } from '../src/types/api.generated';
 import {
   addDays,
+  clickTab,
   createTraveller,
   expect,
   getServerDate,
@@ -71,7 +72,7 @@ test('acceptance 10: switching to Arabic mirrors and translates the form, and ke
   const form = await fillFirstStep(page);
   await form.pressButton('Close');
 
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await clickTab(page, 'Account');
   await page.getByRole('button', { name: 'Language' }).click();
   const restart = page.waitForEvent('load');
   await page.getByRole('radio', { name: 'العربية' }).click();

@@ -1,4 +1,6 @@
 import {
+  clickButton,
+  clickTab,
   createTraveller,
   createVerifiedAgency,
   expect,
@@ -9,7 +11,6 @@ import {
   test,
 } from './support';
 import { fillPassports, openPassportForm } from './support/selection';
-import { clickButton, clickTab } from './support/controls';
 import { getStatusTimeline, openBooking } from './support/workspace';
 
 async function createTwoOffers() {

@@ -1,5 +1,6 @@
 import {
   capture,
+  clickButton,
   createPendingAgency,
   createTraveller,
   createUser,
@@ -12,7 +13,6 @@ import {
   updateAgencyStatus,
 } from '../support';
 import {
-  clickButton,
   fillAgencyDetails,
   LICENCE_PHOTO_PATH,
   pickDocument,

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import {
   buildPdfFile,
   capture,
+  clickButton,
+  clickTab,
   createBooking,
   createTraveller,
   createVerifiedAgency,
@@ -13,7 +15,6 @@ import {
   updateAgencyStatus,
   type TestUser,
 } from '../support';
-import { clickButton, clickTab } from '../support/controls';
 import {
   attachTicket,
   getStatusTimeline,

@@ -1,5 +1,7 @@
 import {
   capture,
+  clickButton,
+  clickTab,
   createBooking,
   createTraveller,
   createVerifiedAgency,
@@ -11,7 +13,6 @@ import {
   submitOffer,
   test,
 } from '../support';
-import { clickButton, clickTab } from '../support/controls';
 import {
   sendMessage,
   updateBookingStatus,

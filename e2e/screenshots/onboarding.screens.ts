@@ -1,16 +1,16 @@
 import {
   capture,
+  clickButton,
   createTraveller,
   createUniqueEmail,
   failApi,
+  fillField,
   goOffline,
   test,
 } from '../support';
 import {
-  clickButton,
   createAccount,
   enterEmailCode,
-  fillField,
   openSignIn,
   signInWithGoogle,
 } from '../support/onboarding';

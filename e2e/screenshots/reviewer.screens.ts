@@ -3,6 +3,7 @@ import type { LicenceFile } from '../../src/types/api.generated';
 import {
   buildUploadForm,
   capture,
+  clickButton,
   createPendingAgency,
   createTraveller,
   createVerifiedAgency,
@@ -16,11 +17,7 @@ import {
   updateAgencyStatus,
   type TestAgent,
 } from '../support';
-import {
-  clickButton,
-  LICENCE_PHOTO_PATH,
-  openAgencyReview,
-} from '../support/onboarding';
+import { LICENCE_PHOTO_PATH, openAgencyReview } from '../support/onboarding';
 
 /** An agency that was rejected once, and resubmitted a photo with another agency's number. */
 async function createResubmittedAgency(): Promise<TestAgent> {

@@ -2,6 +2,7 @@ import {
   addDays,
   advanceClock,
   capture,
+  clickButton,
   createTraveller,
   createVerifiedAgency,
   DAY_SECONDS,
@@ -16,7 +17,6 @@ import {
 } from '../support';
 import { createCompetingOffers } from '../support/competingOffers';
 import { fillPassport, openPassportForm } from '../support/selection';
-import { clickButton } from '../support/controls';
 
 test('Select an offer', async ({ openApp, t }) => {
   const traveller = await createTraveller();

@@ -12,13 +12,15 @@ import { signIn } from './apiClient';
 import type { Credentials } from './apiClient';
 import { PREVIEW_URL } from './environment';
 
+export type Translate = i18n['t'];
+
 export interface TestOptions {
   language: Locale;
 }
 
 interface Fixtures {
   /** Translates a key, such as `account:title`, into the test's language. */
-  t: i18n['t'];
+  t: Translate;
   /** Opens the app in a new browser context, signed in if `user` is given. */
   openApp: (user?: Credentials) => Promise<Page>;
 }

@@ -3,6 +3,7 @@ export * from './apiClient';
 export * from './bookings';
 export * from './capture';
 export * from './clock';
+export * from './controls';
 export * from './emails';
 export * from './files';
 export * from './fixtures';

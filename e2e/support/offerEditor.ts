@@ -1,9 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import type { i18n } from 'i18next';
 import moment from 'moment';
 import type { TripRequest } from '../../src/types/api.generated';
-
-type Translate = i18n['t'];
+import { clickButton, chooseSearchResult } from './controls';
+import type { Translate } from './fixtures';
 
 /** Returns Amadeus segment lines for direct flights that match `tripRequest`. */
 export function buildItineraryText({
@@ -30,14 +29,8 @@ export async function openOfferEditor(
   t: Translate,
   origin: string,
 ): Promise<void> {
-  await page
-    .getByRole('button', { name: t('market:filter.origin'), exact: true })
-    .click();
-  await page.getByRole('searchbox').fill(origin);
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: new RegExp(`${origin}$`) })
-    .click();
+  await clickButton(page, t('market:filter.origin'));
+  await chooseSearchResult(page, origin);
   await page
     .getByRole('button', { name: new RegExp(`^${origin}`) })
     .first()

@@ -1,33 +1,31 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
-import type { i18n } from 'i18next';
 import type { AgencyInput, SignUpRole } from '../../src/types/api.generated';
 import type { Credentials } from './apiClient';
+import { clickButton, fillField, chooseSearchResult } from './controls';
 import { getLatestEmailCode } from './emails';
 import { ROOT_DIRECTORY } from './environment';
 import type { TestFile } from './files';
-
-type Translate = i18n['t'];
+import type { Translate } from './fixtures';
 
 export const LICENCE_PHOTO_PATH = path.join(
   ROOT_DIRECTORY,
   'server/dev/samples/licence.png',
 );
 
-export function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function fillField(
-  page: Page,
-  label: string,
-  text: string,
-): Promise<void> {
-  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
-}
-
 export async function openSignIn(page: Page, t: Translate): Promise<void> {
   await clickButton(page, t('auth:slides.skip'));
+  await clickButton(page, t('auth:signIn'));
+}
+
+export async function signInWithPassword(
+  page: Page,
+  t: Translate,
+  { email, password }: Credentials,
+): Promise<void> {
+  await openSignIn(page, t);
+  await fillField(page, t('auth:email'), email);
+  await fillField(page, t('auth:password'), password);
   await clickButton(page, t('auth:signIn'));
 }
 
@@ -61,8 +59,7 @@ export async function completeProfile(page: Page, t: Translate): Promise<void> {
   await fillField(page, t('auth:profile.name'), 'Salma Darwish');
   await fillField(page, t('auth:profile.givenName'), 'Salma');
   await clickButton(page, t('auth:profile.country'));
-  await page.getByRole('searchbox').fill('United Kingdom');
-  await page.getByRole('button', { name: /GB$/ }).click();
+  await chooseSearchResult(page, 'GB');
   await clickButton(page, t('common:continue'));
 }
 

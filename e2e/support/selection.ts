@@ -1,14 +1,12 @@
 import { expect, type Page } from '@playwright/test';
-import type { i18n } from 'i18next';
 import type {
   Offer,
   PassportInput,
   TripRequest,
 } from '../../src/types/api.generated';
 import { TWO_ADULT_PASSPORTS } from './bookings';
-import { clickButton } from './controls';
-
-type Translate = i18n['t'];
+import { clickButton, pickDateOrTime, chooseSearchResult } from './controls';
+import type { Translate } from './fixtures';
 
 export async function openPassportForm(
   page: Page,
@@ -24,30 +22,6 @@ export async function openPassportForm(
   await clickButton(page, t('offers:select'));
 }
 
-async function pickDate(
-  page: Page,
-  label: string,
-  date: string,
-): Promise<void> {
-  await page.getByRole('button', { name: label }).click();
-  const input = page.getByRole('dialog').getByLabel(label);
-  await input.fill(date);
-  await input.press('Enter');
-}
-
-async function pickCountry(
-  page: Page,
-  label: string,
-  countryCode: string,
-): Promise<void> {
-  await page.getByRole('button', { name: label }).click();
-  const sheet = page.getByRole('dialog', { name: label });
-  await sheet.getByRole('searchbox').fill(countryCode);
-  await sheet
-    .getByRole('button', { name: new RegExp(`, ${countryCode}$`) })
-    .click();
-}
-
 /** Leaves the issuing country to follow the nationality. */
 export async function fillPassport(
   page: Page,
@@ -59,19 +33,22 @@ export async function fillPassport(
       .getByRole('textbox', { name: t(`passports:fields.${field}`) })
       .fill(passport[field]);
   }
-  await pickDate(page, t('passports:fields.birthDate'), passport.birthDate);
+  await pickDateOrTime(
+    page,
+    t('passports:fields.birthDate'),
+    passport.birthDate,
+  );
   await page
     .getByRole('radio', {
       name: t(`passports:sex.${passport.sex}`),
       exact: true,
     })
     .click();
-  await pickDate(page, t('passports:fields.expiry'), passport.expiry);
-  await pickCountry(
-    page,
-    t('passports:fields.nationality'),
-    passport.nationality,
-  );
+  await pickDateOrTime(page, t('passports:fields.expiry'), passport.expiry);
+  await page
+    .getByRole('button', { name: t('passports:fields.nationality') })
+    .click();
+  await chooseSearchResult(page, passport.nationality);
 }
 
 /** Completes one step for each passport, and ends on the confirmation. */

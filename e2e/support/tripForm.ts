@@ -1,12 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { i18n } from 'i18next';
 import { createDateFormatters } from '../../src/libs/format/dateFormatters';
 import { createI18n } from '../../src/libs/i18n/createI18n';
 import type { Locale } from '../../src/libs/i18n/locale';
+import { clickButton, chooseSearchResult } from './controls';
+import type { Translate } from './fixtures';
 
 /** Drives the fields that New request and Join pool share. */
 export class TripForm {
-  private readonly t: i18n['t'];
+  private readonly t: Translate;
 
   constructor(
     private readonly page: Page,
@@ -29,10 +30,7 @@ export class TripForm {
     await this.getField(this.t(`newRequest:route.${field}`)).click();
     const sheet = this.page.getByRole('dialog');
     await expect(sheet.getByRole('searchbox')).toBeFocused();
-    await this.page.keyboard.type(airportCode);
-    await sheet
-      .getByRole('button', { name: new RegExp(`${airportCode}$`) })
-      .click();
+    await chooseSearchResult(this.page, airportCode);
     await expect(sheet).toBeHidden();
   }
 
@@ -59,6 +57,6 @@ export class TripForm {
   }
 
   async pressButton(name: string): Promise<void> {
-    await this.page.getByRole('button', { name, exact: true }).click();
+    await clickButton(this.page, name);
   }
 }

@@ -1,5 +1,4 @@
 import type { Locator, Page } from '@playwright/test';
-import type { i18n } from 'i18next';
 import type {
   Booking,
   BookingStatus,
@@ -7,12 +6,13 @@ import type {
 } from '../../src/types/api.generated';
 import { clickButton } from './controls';
 import { buildPdfFile, buildUploadForm, type TestFile } from './files';
+import type { Translate } from './fixtures';
 import { pickDocument } from './onboarding';
 import type { TestUser } from './users';
 
 export function getStatusTimeline(
   page: Page,
-  t: i18n['t'],
+  t: Translate,
   status: BookingStatus,
 ): Locator {
   const name = t('bookings:statusLabel', {
@@ -28,7 +28,7 @@ export async function openBooking(page: Page, { id }: Booking): Promise<void> {
 /** Uploads `file` from the agent's Tickets section. */
 export async function attachTicket(
   page: Page,
-  t: i18n['t'],
+  t: Translate,
   file: TestFile,
 ): Promise<void> {
   await clickButton(page, t('bookings:tickets.upload.agent'));

@@ -1,19 +1,20 @@
 import {
+  clickButton,
   createTraveller,
   createUniqueEmail,
   expect,
+  fillField,
   signIn,
   test,
 } from './support';
 import {
-  clickButton,
   completeProfile,
   createAccount,
   enterEmailCode,
-  fillField,
   openGooglePopup,
   openSignIn,
   signInWithGoogle,
+  signInWithPassword,
 } from './support/onboarding';
 
 const PASSWORD = 'correct horse battery';
@@ -30,13 +31,10 @@ test('a traveller signs up and reaches Requests', async ({ openApp, t }) => {
 });
 
 test('a traveller signs in with a password', async ({ openApp, t }) => {
-  const { email, password } = await createTraveller();
+  const traveller = await createTraveller();
   const page = await openApp();
-  await openSignIn(page, t);
 
-  await fillField(page, 'Email', email);
-  await fillField(page, 'Password', password);
-  await clickButton(page, 'Sign in');
+  await signInWithPassword(page, t, traveller);
 
   await expect(page.getByText('Post your first trip')).toBeVisible();
 });
