@@ -1,5 +1,7 @@
 export { FormSubmitButton } from './FormSubmitButton';
+export { MutationSheet } from './MutationSheet';
 export { PagedList } from './PagedList';
+export { QueryScrollView } from './QueryScrollView';
 export { QueryView } from './QueryView';
 export { RefetchErrorNotice } from './RefetchErrorNotice';
 export { SubmitButton } from './SubmitButton';

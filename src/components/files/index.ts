@@ -1,2 +1,3 @@
 export { FileSourceSheet } from './FileSourceSheet';
 export { getFileIcon } from './getFileIcon';
+export { UploadErrorNotice } from './UploadErrorNotice';

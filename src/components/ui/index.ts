@@ -36,6 +36,7 @@ export { FormTextField } from './form/FormTextField';
 export { PickerField } from './form/PickerField';
 export type { PickerFieldProps } from './form/PickerField';
 export { SearchField } from './form/SearchField';
+export { StepHeader } from './form/StepHeader';
 export { StepProgress } from './form/StepProgress';
 export { StepTitle } from './form/StepTitle';
 export { TextField } from './form/TextField';

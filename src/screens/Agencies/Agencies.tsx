@@ -14,6 +14,7 @@ import { normalizeDigits } from '../../libs/format';
 import { useDebouncedValue } from '../../libs/hooks/useDebouncedValue';
 import { spacing } from '../../libs/theme';
 import type { TabScreenProps } from '../../navigation/routes';
+import { useRefetchOnFocus } from '../../navigation/useRefetchOnFocus';
 import { useListAgenciesInfiniteQuery } from '../../store/api/review.api';
 import type { AgencyStatus } from '../../types/api.generated';
 
@@ -37,6 +38,7 @@ export function AgenciesScreen({
     SEARCH_DELAY_MS,
   );
   const query = useListAgenciesInfiniteQuery(search ? { search } : { status });
+  useRefetchOnFocus(query.refetch);
 
   return (
     <Screen>

@@ -8,7 +8,7 @@ import {
   AGENCY_OFFER_EVENTS,
   useGetAgencyOfferQuery,
 } from '../../store/api/agencyOffers.api';
-import { useLiveRefetch, useUserRoom } from '../../store/hooks';
+import { useLiveRefetch, useRefetchAt, useUserRoom } from '../../store/hooks';
 import { AgencyOfferDetails } from './AgencyOfferDetails';
 
 export function AgencyOfferScreen({
@@ -18,6 +18,12 @@ export function AgencyOfferScreen({
   const { t } = useTranslation('myOffers');
   const query = useGetAgencyOfferQuery(route.params.offerId);
   useLiveRefetch(query, useUserRoom(), AGENCY_OFFER_EVENTS);
+  useRefetchAt(
+    query.currentData?.item.allowedActions.length
+      ? [query.currentData.item.windowEndsAt]
+      : [],
+    query.refetch,
+  );
 
   return (
     <Screen>
@@ -32,7 +38,7 @@ export function AgencyOfferScreen({
           return (
             <>
               <MarketItemBanner item={item} />
-              <AgencyOfferDetails agencyOffer={agencyOffer} />
+              <AgencyOfferDetails agencyOffer={agencyOffer} query={query} />
               {(canRevise || canSubmitAgain) && (
                 <Footer>
                   <Button

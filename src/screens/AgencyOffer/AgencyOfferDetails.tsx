@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { QueryScrollView } from '../../components/data';
 import {
   BookingButtons,
   getOfferOutcome,
@@ -10,26 +9,24 @@ import {
 } from '../../components/market';
 import { OfferCard, OfferItinerary, OfferTerms } from '../../components/offers';
 import { Notice, Text } from '../../components/ui';
-import { spacing } from '../../libs/theme';
+import type { QueryResult } from '../../store/api/queryResult';
 import type { AgencyOffer } from '../../types/api.generated';
+
+interface AgencyOfferDetailsProps {
+  agencyOffer: AgencyOffer;
+  query: QueryResult<AgencyOffer>;
+}
 
 export function AgencyOfferDetails({
   agencyOffer,
-}: {
-  agencyOffer: AgencyOffer;
-}): ReactElement {
+  query,
+}: AgencyOfferDetailsProps): ReactElement {
   const { t } = useTranslation('myOffers');
-  const insets = useSafeAreaInsets();
   const { offer, item, bookingIds } = agencyOffer;
   const outcome = getOfferOutcome(agencyOffer);
 
   return (
-    <ScrollView
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: insets.bottom + spacing.lg },
-      ]}
-    >
+    <QueryScrollView query={query}>
       <Notice
         {...OUTCOME_STYLES[outcome]}
         title={
@@ -51,10 +48,6 @@ export function AgencyOfferDetails({
       {offer.allowedActions.includes('withdraw') && (
         <WithdrawOfferButton offerId={offer.id} />
       )}
-    </ScrollView>
+    </QueryScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg },
-});

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AgencyHeading,
   AgencySkeleton,
   LicenceDetails,
 } from '../../components/agency';
-import { QueryView, RefetchErrorNotice } from '../../components/data';
+import { QueryScrollView, QueryView } from '../../components/data';
 import {
   Card,
   Header,
@@ -30,12 +30,11 @@ export function AgencyProfileScreen({
   const query = useGetAgencyProfileQuery(route.params.agencyId);
 
   return (
-    <Screen edges={['top', 'bottom']}>
+    <Screen>
       <Header title={t('profile.title')} onBack={navigation.goBack} />
       <QueryView query={query} skeleton={<AgencySkeleton />}>
         {profile => (
-          <ScrollView contentContainerStyle={styles.content}>
-            <RefetchErrorNotice query={query} />
+          <QueryScrollView query={query}>
             <AgencyHeading agency={profile} />
             {profile.status !== 'verified' && (
               <Notice
@@ -80,7 +79,7 @@ export function AgencyProfileScreen({
                 />
               </Card>
             )}
-          </ScrollView>
+          </QueryScrollView>
         )}
       </QueryView>
     </Screen>
@@ -88,6 +87,5 @@ export function AgencyProfileScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg },
   tiles: { flexDirection: 'row', gap: spacing.md },
 });

@@ -5,6 +5,7 @@ import {
 } from '../../../dev/testing/agencyRegistration';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { buildAgency, buildAgent } from '../../../dev/testing/fixtures/users';
+import { mockAndroidBack } from '../../../dev/testing/mockAndroidBack';
 import { waitForCall } from '../../../dev/testing/recordings';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
 
@@ -74,6 +75,17 @@ describe('AgencyRegistration', () => {
     expect(
       await screen.findByHintText(/doesn’t look right/),
     ).toHaveAccessibleName('Legal name');
+  });
+
+  it('goes back a step on Android back', async () => {
+    const pressAndroidBack = mockAndroidBack();
+    await launchLicenceStep();
+
+    pressAndroidBack();
+
+    expect(screen.getByLabelText('Legal name')).toHaveDisplayValue(
+      'Marsa Voyages',
+    );
   });
 
   it('keeps the details after a restart', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonNotice } from '../../components/agency';
@@ -13,6 +14,7 @@ import {
 } from '../../components/ui';
 import { useAndroidBack } from '../../libs/hooks/useAndroidBack';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useScreenActions } from '../../navigation/useScreenActions';
 import { useCurrentUser } from '../../store/hooks';
 import { DetailsStep } from './DetailsStep';
 import { LicenceStep } from './LicenceStep';
@@ -28,18 +30,19 @@ export function AgencyRegistrationScreen({
 >): ReactElement {
   const { t } = useTranslation(['agency', 'common']);
   const showToast = useToast();
+  const { closeScreen } = useScreenActions();
   const { agency } = useCurrentUser();
   const isResubmission = route.name === 'AgencyResubmission';
-  const { form, step, showPreviousStep } = useRegistrationForm(agency, () => {
+  const { form, step, goToPreviousStep } = useRegistrationForm(agency, () => {
     showToast(t('registration.submitted'));
     if (isResubmission) {
-      navigation.popTo('Tabs');
+      closeScreen();
     }
   });
   const upload = useLicenceUpload(form);
   const stepNumber = STEPS.indexOf(step) + 1;
   const isFirstStep = stepNumber === 1;
-  useAndroidBack(!isFirstStep, showPreviousStep);
+  useAndroidBack(useIsFocused() && !isFirstStep, goToPreviousStep);
 
   return (
     <Screen>
@@ -47,7 +50,7 @@ export function AgencyRegistrationScreen({
         title={t(
           isResubmission ? 'registration.resubmitTitle' : 'registration.title',
         )}
-        onBack={isFirstStep ? undefined : showPreviousStep}
+        onBack={isFirstStep ? undefined : goToPreviousStep}
         onClose={isFirstStep && isResubmission ? navigation.goBack : undefined}
         end={isFirstStep && !isResubmission && <SetupMenu />}
       />

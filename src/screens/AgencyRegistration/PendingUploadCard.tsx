@@ -1,16 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getFileIcon } from '../../components/files';
-import {
-  Button,
-  Card,
-  InfoRow,
-  Notice,
-  ProgressBar,
-} from '../../components/ui';
-import { useErrorMessages } from '../../libs/errors';
+import { getFileIcon, UploadErrorNotice } from '../../components/files';
+import { Button, Card, InfoRow, ProgressBar } from '../../components/ui';
 import { isolateText } from '../../libs/format';
-import { toApiError } from '../../services/apiError';
 import type { PickedFile } from '../../services/filePicker.service';
 
 interface PendingUploadCardProps {
@@ -29,8 +21,7 @@ export function PendingUploadCard({
   onRetry,
   onReplace,
 }: PendingUploadCardProps): ReactElement {
-  const { t } = useTranslation(['agency', 'common']);
-  const { getErrorMessage } = useErrorMessages();
+  const { t } = useTranslation('agency');
   const fileProps = {
     icon: getFileIcon(file.mime),
     title: isolateText(file.fileName),
@@ -55,15 +46,7 @@ export function PendingUploadCard({
   return (
     <Card>
       <InfoRow {...fileProps} tone="danger" description={t('upload.failed')} />
-      <Notice
-        tone="danger"
-        message={getErrorMessage(error)}
-        action={
-          isFileRefused(error)
-            ? undefined
-            : { label: t('common:retry'), onPress: onRetry }
-        }
-      />
+      <UploadErrorNotice error={error} onRetry={onRetry} />
       <Button
         variant="subtle"
         size="small"
@@ -72,9 +55,4 @@ export function PendingUploadCard({
       />
     </Card>
   );
-}
-
-function isFileRefused(error: unknown): boolean {
-  const { code } = toApiError(error);
-  return code === 'invalid_input' || code === 'file_too_large';
 }

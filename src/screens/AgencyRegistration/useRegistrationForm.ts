@@ -27,7 +27,7 @@ interface Registration {
   /** Submitting it advances one step. On the last step it sends the agency. */
   form: RegistrationForm;
   step: Step;
-  showPreviousStep: () => void;
+  goToPreviousStep: () => void;
 }
 
 /** Registers an agency, or resubmits `rejectedAgency`. The values survive a restart. */
@@ -82,12 +82,12 @@ export function useRegistrationForm(
 
   useEffect(() => watch(saveDraft).unsubscribe, [saveDraft, watch]);
 
-  function showPreviousStep(): void {
+  function goToPreviousStep(): void {
     form.clearErrors();
     setStepIndex(stepIndex - 1);
   }
 
-  return { form, step, showPreviousStep };
+  return { form, step, goToPreviousStep };
 }
 
 function getDefaultValues(agency: Agency | undefined): RegistrationValues {

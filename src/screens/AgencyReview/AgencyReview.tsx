@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import {
   AgencyCard,
   AgencyHeading,
@@ -8,11 +7,7 @@ import {
   DetailRow,
   LicenceDetails,
 } from '../../components/agency';
-import {
-  QueryView,
-  RefetchErrorNotice,
-  usePullToRefresh,
-} from '../../components/data';
+import { QueryScrollView, QueryView } from '../../components/data';
 import {
   Card,
   Header,
@@ -21,7 +16,6 @@ import {
   SectionTitle,
 } from '../../components/ui';
 import { useFormatters } from '../../libs/format';
-import { spacing } from '../../libs/theme';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useGetAgencyReviewQuery } from '../../store/api/review.api';
 import { DecisionFooter } from './DecisionFooter';
@@ -35,7 +29,6 @@ export function AgencyReviewScreen({
   const { t } = useTranslation(['reviewer', 'agency', 'auth']);
   const { formatDate } = useFormatters();
   const query = useGetAgencyReviewQuery(route.params.agencyId);
-  const refreshControl = usePullToRefresh(query.refetch);
 
   return (
     <Screen>
@@ -43,11 +36,7 @@ export function AgencyReviewScreen({
       <QueryView query={query} skeleton={<AgencySkeleton />}>
         {review => (
           <>
-            <ScrollView
-              refreshControl={refreshControl}
-              contentContainerStyle={styles.content}
-            >
-              <RefetchErrorNotice query={query} />
+            <QueryScrollView query={query}>
               <AgencyHeading agency={review.agency} />
               {review.duplicates.length > 0 && (
                 <Notice
@@ -93,7 +82,7 @@ export function AgencyReviewScreen({
               </Card>
               <SectionTitle title={t('history.title')} />
               <DecisionHistory decisions={review.decisions} />
-            </ScrollView>
+            </QueryScrollView>
             <DecisionFooter review={review} onOpenSheet={query.refetch} />
           </>
         )}
@@ -101,7 +90,3 @@ export function AgencyReviewScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg },
-});

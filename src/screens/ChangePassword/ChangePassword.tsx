@@ -13,6 +13,7 @@ import {
 } from '../../components/ui';
 import { useApiForm, useFieldSchemas } from '../../libs/forms';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useScreenActions } from '../../navigation/useScreenActions';
 import { useChangePasswordMutation } from '../../store/api/account.api';
 import { useCurrentUser } from '../../store/hooks';
 
@@ -21,6 +22,7 @@ export function ChangePasswordScreen({
 }: StackScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const showToast = useToast();
+  const { closeScreen } = useScreenActions();
   const { password, newPassword } = useFieldSchemas();
   const [changePassword] = useChangePasswordMutation();
   // An account that was created with Google has no password yet.
@@ -36,7 +38,7 @@ export function ChangePasswordScreen({
     async onSubmit(passwords) {
       await changePassword(passwords).unwrap();
       showToast(t('password.saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

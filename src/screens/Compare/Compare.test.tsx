@@ -66,6 +66,17 @@ describe('Compare', () => {
     expect(screen.getByText('Baggage')).toBeOnTheScreen();
   });
 
+  it('offers Retry when a revision cannot be fetched', async () => {
+    const app = await compareOffers([cedarOffer, marsaOffer]);
+
+    app.publishOffers([cedarOffer, { ...marsaOffer, version: 2 }]);
+    app.api.dropResponses('GET /requests/{id}/offers');
+
+    expect(
+      await screen.findByRole('button', { name: 'Retry' }),
+    ).toBeOnTheScreen();
+  });
+
   it('disables Select for an offer that is withdrawn meanwhile', async () => {
     const app = await compareOffers([cedarOffer, marsaOffer]);
 

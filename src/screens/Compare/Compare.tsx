@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { QueryView } from '../../components/data';
+import { QueryView, RefetchErrorNotice } from '../../components/data';
 import { RouteCodes } from '../../components/trips/RouteCodes';
 import { Header, Screen, SwitchRow } from '../../components/ui';
 import { spacing } from '../../libs/theme';
@@ -38,6 +38,11 @@ export function CompareScreen({
                 onChange={setShowsDifferencesOnly}
               />
             </View>
+            {query.isError && (
+              <View style={styles.notice}>
+                <RefetchErrorNotice query={query} />
+              </View>
+            )}
             <ComparisonTable
               offers={offerIds.flatMap(
                 id => offers.find(offer => offer.id === id) ?? [],
@@ -67,4 +72,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,47 +1,28 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SummaryCardSkeleton } from '../../components/agency';
-import { PagedList } from '../../components/data';
-import {
-  ConfirmSheet,
-  EmptyState,
-  Header,
-  Screen,
-  useSheet,
-  useToast,
-} from '../../components/ui';
-import { useErrorMessages } from '../../libs/errors';
+import { MutationSheet, PagedList } from '../../components/data';
+import { EmptyState, Header, Screen, useSheet } from '../../components/ui';
 import { isolateLtr } from '../../libs/format';
+import { useRefetchOnFocus } from '../../navigation/useRefetchOnFocus';
 import {
   useCompleteDeletionMutation,
   useListDeletionRequestsInfiniteQuery,
 } from '../../store/api/review.api';
-import { useIsOnline } from '../../store/hooks';
 import type { DeletionRequest } from '../../types/api.generated';
 import { DeletionRequestCard } from './DeletionRequestCard';
 
 export function DeletionsScreen(): ReactElement {
   const { t } = useTranslation('reviewer');
-  const { getErrorMessage } = useErrorMessages();
-  const showToast = useToast();
-  const isOnline = useIsOnline();
   const query = useListDeletionRequestsInfiniteQuery();
+  useRefetchOnFocus(query.refetch);
   const [completeDeletion, completion] = useCompleteDeletionMutation();
   const sheet = useSheet();
   const [selectedRequest, setSelectedRequest] = useState<DeletionRequest>();
 
   function openSheet(deletionRequest: DeletionRequest): void {
-    completion.reset();
     setSelectedRequest(deletionRequest);
     sheet.open();
-  }
-
-  async function confirmDeletion({ id }: DeletionRequest): Promise<void> {
-    const { error } = await completeDeletion(id);
-    if (!error) {
-      sheet.close();
-      showToast(t('deletions.done'));
-    }
   }
 
   return (
@@ -66,7 +47,7 @@ export function DeletionsScreen(): ReactElement {
         }
       />
       {selectedRequest && (
-        <ConfirmSheet
+        <MutationSheet
           isOpen={sheet.isOpen}
           onClose={sheet.close}
           title={t('deletions.confirmTitle')}
@@ -75,10 +56,9 @@ export function DeletionsScreen(): ReactElement {
           })}
           confirmLabel={t('deletions.confirm')}
           isDestructive
-          isLoading={completion.isLoading}
-          isConfirmDisabled={!isOnline}
-          error={completion.error && getErrorMessage(completion.error)}
-          onConfirm={() => confirmDeletion(selectedRequest)}
+          successMessage={t('deletions.done')}
+          mutation={completion}
+          onConfirm={() => completeDeletion(selectedRequest.id)}
         />
       )}
     </Screen>

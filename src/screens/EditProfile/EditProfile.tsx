@@ -10,15 +10,17 @@ import {
   useToast,
 } from '../../components/ui';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useScreenActions } from '../../navigation/useScreenActions';
 
 export function EditProfileScreen({
   navigation,
 }: StackScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const showToast = useToast();
+  const { closeScreen } = useScreenActions();
   const form = useProfileForm(() => {
     showToast(t('profile.saved'));
-    navigation.goBack();
+    closeScreen();
   });
   const { isDirty, isSubmitting, submitCount } = form.formState;
 

@@ -92,6 +92,15 @@ describe('Join pool', () => {
     expect(screen.getByLabelText('Depart: Fri 12 Mar')).toBeOnTheScreen();
   });
 
+  it('asks before discarding the chosen dates', async () => {
+    await launchJoinPool();
+    await chooseDays('Depart', ['12 March', '19 March']);
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('sends a member to the pool instead of the form', async () => {
     await launchJoinPool({ ownRequestId: 'request-1' });
 

@@ -4,7 +4,9 @@ import { QueryView } from '../../components/data';
 import { TripFormSkeleton } from '../../components/tripForm/TripFormSkeleton';
 import { EmptyState, Header, Screen } from '../../components/ui';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useScreenActions } from '../../navigation/useScreenActions';
 import { useGetPoolQuery } from '../../store/api/pools.api';
+import { useRefetchAt } from '../../store/hooks';
 import { JoinPoolForm } from './JoinPoolForm';
 
 export function JoinPoolScreen({
@@ -12,10 +14,18 @@ export function JoinPoolScreen({
   route,
 }: StackScreenProps<'JoinPool'>): ReactElement {
   const { t } = useTranslation('pools');
+  const { replaceScreen } = useScreenActions();
   const query = useGetPoolQuery(route.params.poolId);
   const ownRequestId = query.currentData?.ownRequestId;
   const openRequest = (requestId: string) =>
-    navigation.replace('RequestDetail', { requestId });
+    replaceScreen('RequestDetail', { requestId });
+
+  useRefetchAt(
+    query.currentData?.status === 'open'
+      ? [query.currentData.windowEndsAt]
+      : [],
+    query.refetch,
+  );
 
   return (
     <Screen>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '../../components/data';
+import { FormSubmitButton } from '../../components/data';
 import { HotelFields } from '../../components/tripForm/HotelFields';
 import { NoteField } from '../../components/tripForm/NoteField';
 import { OneWayControl } from '../../components/tripForm/OneWayControl';
@@ -10,6 +10,7 @@ import { TravellerSteppers } from '../../components/tripForm/TravellerSteppers';
 import { TripDatesFields } from '../../components/tripForm/TripDatesFields';
 import { PoolCard } from '../../components/trips/PoolCard';
 import {
+  DiscardChangesGuard,
   FormScrollView,
   Notice,
   SectionTitle,
@@ -30,8 +31,8 @@ export function JoinPoolForm({
 }: JoinPoolFormProps): ReactElement {
   const { t } = useTranslation('pools', { keyPrefix: 'joinPool' });
   const { formatInstant, formatMonthName } = useFormatters();
-  const { form, departLimits, submitForm } = useJoinPoolForm(pool, onPosted);
-  const { errors, isSubmitting, submitCount } = form.formState;
+  const { form, departLimits } = useJoinPoolForm(pool, onPosted);
+  const { isDirty, isSubmitting, submitCount } = form.formState;
   const isPrivate = form.watch('privacy') === 'private';
 
   return (
@@ -47,13 +48,9 @@ export function JoinPoolForm({
                 message={t('closedMessage')}
               />
             )}
-            {errors.root?.message && (
-              <Notice tone="danger" message={errors.root.message} />
-            )}
-            <SubmitButton
+            <FormSubmitButton
+              form={form}
               label={t(isPrivate ? 'submitPrivate' : 'submit')}
-              isLoading={isSubmitting}
-              onPress={submitForm}
             />
           </>
         }
@@ -86,6 +83,7 @@ export function JoinPoolForm({
         )}
         <NoteField />
       </FormScrollView>
+      <DiscardChangesGuard hasChanges={isDirty && !isSubmitting} />
     </FormProvider>
   );
 }

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import {
   createDefaultTripValues,
   toJoinPoolInput,
@@ -11,6 +10,7 @@ import { useDepartLimits } from '../../components/tripForm/useDepartLimits';
 import { useTripForm } from '../../components/tripForm/useTripForm';
 import { useServerErrors } from '../../libs/errors';
 import { parseDateValue } from '../../libs/format';
+import type { ApiForm } from '../../libs/forms';
 import { useIdempotencyKey } from '../../libs/hooks/useIdempotencyKey';
 import { useJoinPoolMutation } from '../../store/api/pools.api';
 import { useCreateTripRequestMutation } from '../../store/api/tripRequests.api';
@@ -18,9 +18,8 @@ import { useCurrentUser } from '../../store/hooks';
 import type { Pool, TripRequest } from '../../types/api.generated';
 
 interface JoinPoolFormState {
-  form: UseFormReturn<TripValues>;
+  form: ApiForm<TripValues>;
   departLimits: DateLimits;
-  submitForm: () => void;
 }
 
 function restrictToMonth(
@@ -88,5 +87,5 @@ export function useJoinPoolForm(
     }
   });
 
-  return { form, departLimits, submitForm };
+  return { form: { ...form, submitForm }, departLimits };
 }

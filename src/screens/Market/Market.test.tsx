@@ -8,7 +8,7 @@ import {
   buildPoolItem,
 } from '../../../dev/testing/fixtures/marketItems';
 import { buildAgency, buildAgent } from '../../../dev/testing/fixtures/users';
-import { pressButton } from '../../../dev/testing/userActions';
+import { pressButton, selectTab } from '../../../dev/testing/userActions';
 
 const cairoItem = buildMarketItem({ id: 'request-2', origin: 'CAI' });
 
@@ -59,6 +59,18 @@ describe('Market', () => {
     await launchMarket(buildPoolItem({ missingMemberCount: 1 }));
 
     expect(screen.getByText('Needs one more traveller')).toBeOnTheScreen();
+  });
+
+  it('drops a request that has ended when the agent returns to the tab', async () => {
+    const app = await launchMarket();
+    await selectTab('Account');
+    await screen.findByRole('heading', { name: 'Account' });
+    app.api.setResponse('GET /market', buildPage([cairoItem]));
+
+    await selectTab('Market');
+
+    await screen.findByText('Cairo to Dubai');
+    expect(screen.queryByText('London to Dubai')).toBeNull();
   });
 
   it('lists the chosen view', async () => {

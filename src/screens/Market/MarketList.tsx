@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../../components/data';
 import { MarketItemCardSkeleton } from '../../components/market';
 import { FLOATING_BUTTON_INSET, UnderlineTabs } from '../../components/ui';
+import { useRefetchOnFocus } from '../../navigation/useRefetchOnFocus';
 import { useListMarketItemsInfiniteQuery } from '../../store/api/market.api';
 import type { MarketView } from '../../types/api.generated';
 import { MarketCard } from './MarketCard';
@@ -19,6 +20,7 @@ export function MarketList(): ReactElement {
   const [filters, setFilters] = useState<MarketFilters>({});
   const [reloadCount, setReloadCount] = useState(0);
   const query = useListMarketItemsInfiniteQuery({ view, ...filters });
+  useRefetchOnFocus(query.refetch);
   const hasFilters = Object.values(filters).some(Boolean);
 
   function showNewRequests(): void {

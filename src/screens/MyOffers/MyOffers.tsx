@@ -11,6 +11,7 @@ import {
   type IconName,
 } from '../../components/ui';
 import type { TabScreenProps } from '../../navigation/routes';
+import { useRefetchOnFocus } from '../../navigation/useRefetchOnFocus';
 import {
   AGENCY_OFFER_EVENTS,
   useListAgencyOffersInfiniteQuery,
@@ -33,6 +34,7 @@ export function MyOffersScreen({
   const [scope, setScope] = useState<OfferScope>('live');
   const query = useListAgencyOffersInfiniteQuery({ scope });
   useLiveRefetch(query, useUserRoom(), AGENCY_OFFER_EVENTS);
+  useRefetchOnFocus(query.refetch);
 
   return (
     <Screen>

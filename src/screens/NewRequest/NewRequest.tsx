@@ -5,6 +5,7 @@ import { QueryView } from '../../components/data';
 import { TripFormSkeleton } from '../../components/tripForm/TripFormSkeleton';
 import { Header, Screen } from '../../components/ui';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useScreenActions } from '../../navigation/useScreenActions';
 import { useGetTripRequestQuery } from '../../store/api/tripRequests.api';
 import { NewRequestForm } from './NewRequestForm';
 
@@ -13,6 +14,7 @@ export function NewRequestScreen({
   route,
 }: StackScreenProps<'NewRequest'>): ReactElement {
   const { t } = useTranslation('newRequest');
+  const { replaceScreen } = useScreenActions();
   const { sourceRequestId, prefill } = route.params ?? {};
   const sourceQuery = useGetTripRequestQuery(sourceRequestId ?? skipToken);
 
@@ -32,9 +34,7 @@ export function NewRequestScreen({
         sourceRequest={sourceQuery.currentData}
         prefill={prefill}
         onClose={navigation.goBack}
-        onPosted={({ id }) =>
-          navigation.replace('RequestDetail', { requestId: id })
-        }
+        onPosted={({ id }) => replaceScreen('RequestDetail', { requestId: id })}
       />
     </Screen>
   );

@@ -5,9 +5,8 @@ import {
   toTripRequestInput,
   type TripValues,
 } from '../../components/tripForm/tripValues';
-import { Header, IconButton } from '../../components/ui';
+import { StepHeader } from '../../components/ui';
 import { useServerErrors } from '../../libs/errors';
-import { useIdempotencyKey } from '../../libs/hooks/useIdempotencyKey';
 import { useCreateTripRequestMutation } from '../../store/api/tripRequests.api';
 import type { TripRequest } from '../../types/api.generated';
 import { DraftNotice } from './DraftNotice';
@@ -29,11 +28,17 @@ export function NewRequestForm({
   onPosted,
   ...source
 }: NewRequestFormProps): ReactElement {
-  const { t } = useTranslation(['newRequest', 'common']);
-  const { form, steps, departLimits, isResumed, startOver, discardDraft } =
-    useNewRequestForm(source);
+  const { t } = useTranslation('newRequest');
+  const {
+    form,
+    steps,
+    departLimits,
+    isResumed,
+    getIdempotencyKey,
+    startOver,
+    discardDraft,
+  } = useNewRequestForm(source);
   const [createTripRequest] = useCreateTripRequestMutation();
-  const getIdempotencyKey = useIdempotencyKey();
   const showServerErrors = useServerErrors(form);
   const { step } = steps;
 
@@ -54,21 +59,12 @@ export function NewRequestForm({
 
   return (
     <FormProvider {...form}>
-      {step === 'route' ? (
-        <Header title={t('title')} onClose={onClose} />
-      ) : (
-        <Header
-          title={t('title')}
-          onBack={steps.goToPreviousStep}
-          end={
-            <IconButton
-              icon="close"
-              label={t('common:close')}
-              onPress={onClose}
-            />
-          }
-        />
-      )}
+      <StepHeader
+        title={t('title')}
+        isFirstStep={step === 'route'}
+        onPreviousStep={steps.goToPreviousStep}
+        onClose={onClose}
+      />
       <DraftNotice isVisible={isResumed} onStartOver={startOver} />
       {step === 'review' ? (
         <ReviewStep
@@ -81,7 +77,7 @@ export function NewRequestForm({
       ) : (
         <StepLayout
           step={step}
-          submitCount={steps.refusalCount}
+          submitCount={steps.failedValidationCount}
           footer={
             <NextButtonRow
               hasSummary={step !== 'route'}

@@ -1,11 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createTestApp } from '../../../dev/testing/createTestApp';
+import { createDeferred } from '../../../dev/testing/createDeferred';
+import {
+  createTestApp,
+  type TestApp,
+} from '../../../dev/testing/createTestApp';
 import {
   buildPage,
   buildPool,
   buildTrip,
   buildTripRequest,
 } from '../../../dev/testing/fixtures/market';
+import { waitForCall } from '../../../dev/testing/recordings';
 import { chooseOption, pressButton } from '../../../dev/testing/userActions';
 import type { Pool, TripRequest } from '../../types/api.generated';
 
@@ -22,9 +27,10 @@ async function launchPostAgain(
   return app;
 }
 
-async function postAndWaitForError(): Promise<void> {
+async function postAndWaitForError(app: TestApp): Promise<void> {
+  const callIndex = app.api.getCalls('POST /requests').length;
   await pressButton('Post request');
-  await screen.findByRole('button', { name: 'Post request', busy: true });
+  await waitForCall(app, 'POST /requests', callIndex);
   await screen.findByRole('button', { name: 'Post request', busy: false });
 }
 
@@ -70,8 +76,23 @@ describe('New request: posting', () => {
     const app = await launchPostAgain();
     app.api.dropResponses('POST /requests');
 
-    await postAndWaitForError();
-    await postAndWaitForError();
+    await postAndWaitForError(app);
+    await postAndWaitForError(app);
+
+    const keys = app.api
+      .getCalls('POST /requests')
+      .map(call => call.headers['idempotency-key']);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
+  it('repeats the idempotency key after a lost response and a restart', async () => {
+    const app = await launchPostAgain();
+    app.api.dropResponses('POST /requests');
+    await postAndWaitForError(app);
+    await app.terminate();
+    await app.launch('NewRequest', { sourceRequestId: 'request-1' });
+
+    await postAndWaitForError(app);
 
     const keys = app.api
       .getCalls('POST /requests')
@@ -82,12 +103,12 @@ describe('New request: posting', () => {
   it('uses a new idempotency key for a changed trip', async () => {
     const app = await launchPostAgain();
     app.api.dropResponses('POST /requests');
-    await postAndWaitForError();
+    await postAndWaitForError(app);
 
     await pressButton('Flights only');
     await chooseOption('Flights + hotel');
     await pressButton('Next');
-    await postAndWaitForError();
+    await postAndWaitForError(app);
 
     const keys = app.api
       .getCalls('POST /requests')
@@ -109,6 +130,23 @@ describe('New request: posting', () => {
       await screen.findByText(/Depart tomorrow or later/),
     ).toBeOnTheScreen();
     expect(screen.getByText(/Where and when/)).toBeOnTheScreen();
+  });
+
+  it('stays on Requests when the response arrives after the form has closed', async () => {
+    const app = await launchPostAgain();
+    const response = createDeferred<TripRequest>();
+    app.api.setResponse('POST /requests', async () => {
+      const tripRequest = await response.promise;
+      app.api.setResponse('GET /requests', buildPage([tripRequest]));
+      return tripRequest;
+    });
+    await pressButton('Post request');
+    await waitForCall(app, 'POST /requests');
+    await pressButton('Close');
+
+    response.resolve(buildTripRequest());
+
+    expect(await screen.findByText('Waiting for offers')).toBeOnTheScreen();
   });
 
   it('names the limit of open requests', async () => {

@@ -7,6 +7,10 @@ import {
 } from '../../components/tripForm/tripValues';
 import { useDepartLimits } from '../../components/tripForm/useDepartLimits';
 import { useTripForm } from '../../components/tripForm/useTripForm';
+import {
+  useIdempotencyKey,
+  type Submission,
+} from '../../libs/hooks/useIdempotencyKey';
 import { useCurrentUser, useDraft } from '../../store/hooks';
 import { useLatestTripRequest } from '../../store/hooks/useLatestTripRequest';
 import type { TripRequest } from '../../types/api.generated';
@@ -25,6 +29,7 @@ interface NewRequestFormState {
   departLimits: DateLimits;
   /** True while the form shows the step at which a saved draft resumed. */
   isResumed: boolean;
+  getIdempotencyKey: (payload: unknown) => string;
   startOver: () => void;
   discardDraft: () => void;
 }
@@ -38,11 +43,11 @@ export function useNewRequestForm({
   const departLimits = useDepartLimits();
   const latestOrigin = useLatestTripRequest()?.origin ?? '';
   // "Post again" has its own key, so that it does not overwrite an unfinished request.
-  const {
-    initialDraft: savedDraft,
-    saveDraft,
-    discardDraft,
-  } = useDraft<TripDraft>(`tripRequest:${sourceRequest?.id ?? 'new'}`);
+  const draftKey = `tripRequest:${sourceRequest?.id ?? 'new'}`;
+  const tripStorage = useDraft<TripDraft>(draftKey);
+  const submissionStorage = useDraft<Submission>(`${draftKey}:submission`);
+  const getIdempotencyKey = useIdempotencyKey(submissionStorage);
+  const savedDraft = tripStorage.initialDraft;
 
   const [initialDraft] = useState((): TripDraft => {
     const newDraft: TripDraft = sourceRequest
@@ -78,7 +83,7 @@ export function useNewRequestForm({
       values.destination !== '' ||
       values.departDate !== '';
     if (hasInput) {
-      saveDraft({ values, step });
+      tripStorage.saveDraft({ values, step });
     }
   });
 
@@ -86,6 +91,11 @@ export function useNewRequestForm({
     saveCurrentDraft();
     return watch(() => saveCurrentDraft()).unsubscribe;
   }, [step, watch]);
+
+  function discardDraft(): void {
+    tripStorage.discardDraft();
+    submissionStorage.discardDraft();
+  }
 
   function startOver(): void {
     form.reset({ ...defaultValues, origin: latestOrigin });
@@ -99,6 +109,7 @@ export function useNewRequestForm({
     steps,
     departLimits,
     isResumed: step === resumedStep,
+    getIdempotencyKey,
     startOver,
     discardDraft,
   };

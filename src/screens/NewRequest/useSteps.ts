@@ -1,14 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { TripValues } from '../../components/tripForm/tripValues';
-import { useAndroidBack } from '../../libs/hooks/useAndroidBack';
 import { STEP_FIELDS, STEPS, type Step } from './steps';
 
 export interface StepNavigation {
   step: Step;
-  /** Grows each time a step is refused, so that the form scrolls to its first error. */
-  refusalCount: number;
+  /** Each increment scrolls the form to its first error. */
+  failedValidationCount: number;
   goToStep: (step: Step) => void;
   goToPreviousStep: () => void;
   goToNextStep: () => Promise<void>;
@@ -20,7 +18,7 @@ export function useSteps(
   initialStep: Step,
 ): StepNavigation {
   const [step, setStep] = useState(initialStep);
-  const [refusalCount, setRefusalCount] = useState(0);
+  const [failedValidationCount, setFailedValidationCount] = useState(0);
   const stepIndex = STEPS.indexOf(step);
 
   function goToPreviousStep(): void {
@@ -32,7 +30,7 @@ export function useSteps(
       STEP_FIELDS[candidate].some(name => form.getFieldState(name).invalid),
     );
     setStep(invalidStep ?? step);
-    setRefusalCount(count => count + 1);
+    setFailedValidationCount(count => count + 1);
   }
 
   async function goToNextStep(): Promise<void> {
@@ -43,11 +41,9 @@ export function useSteps(
     }
   }
 
-  useAndroidBack(useIsFocused() && stepIndex > 0, goToPreviousStep);
-
   return {
     step,
-    refusalCount,
+    failedValidationCount,
     goToStep: setStep,
     goToPreviousStep,
     goToNextStep,

@@ -43,6 +43,19 @@ describe('OfferDetail', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says when the request no longer has the offer', async () => {
+    const app = await createAppWithOffers([]);
+
+    await app.launch('OfferDetail', {
+      requestId: 'request-1',
+      offerId: 'offer-1',
+    });
+
+    expect(
+      await screen.findByText('This is no longer available.'),
+    ).toBeOnTheScreen();
+  });
+
   it('disables Select for an expired offer', async () => {
     await openOffer({ isExpired: true, allowedActions: [] });
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { QueryView, RefetchErrorNotice } from '../../components/data';
+import { StyleSheet, View } from 'react-native';
+import { QueryScrollView, QueryView } from '../../components/data';
 import {
   OfferCardSkeleton,
   OfferChanges,
@@ -25,7 +25,7 @@ export function OfferDetailScreen({
   const { t } = useTranslation('offerDetail');
   const query = useLiveOffer(route.params.requestId, route.params.offerId);
   const skeleton = (
-    <View style={styles.content}>
+    <View style={styles.skeleton}>
       <OfferCardSkeleton />
       <OfferCardSkeleton />
     </View>
@@ -37,14 +37,13 @@ export function OfferDetailScreen({
       <QueryView query={query} skeleton={skeleton}>
         {({ tripRequest, offer }) => (
           <>
-            <ScrollView contentContainerStyle={styles.content}>
-              <RefetchErrorNotice query={query} />
+            <QueryScrollView query={query}>
               <StateNotice offer={offer} />
               <OfferSummary offer={offer} trip={tripRequest} />
               <OfferWarnings warnings={offer.warnings} />
               <OfferItinerary offer={offer} />
               <OfferTerms offer={offer} />
-            </ScrollView>
+            </QueryScrollView>
             <OfferFooter offer={offer} tripRequest={tripRequest} />
           </>
         )}
@@ -69,5 +68,5 @@ function StateNotice({ offer }: { offer: Offer }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg },
+  skeleton: { gap: spacing.md, padding: spacing.lg },
 });

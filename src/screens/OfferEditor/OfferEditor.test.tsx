@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { advanceServerClock } from '../../../dev/testing/advanceServerClock';
+import { createDeferred } from '../../../dev/testing/createDeferred';
 import { buildOffer, buildTrip } from '../../../dev/testing/fixtures/market';
 import {
+  buildAgencyOffer,
   buildMarketItem,
   buildMarketItemDetail,
   buildPoolItem,
@@ -10,7 +13,10 @@ import {
   launchOfferEditor,
   submitOffer,
 } from '../../../dev/testing/offerEditor';
+import { waitForCall, waitForCalls } from '../../../dev/testing/recordings';
 import { pressButton } from '../../../dev/testing/userActions';
+import errors from '../../libs/i18n/en/errors.json';
+import type { Offer } from '../../types/api.generated';
 
 describe('OfferEditor for a private request', () => {
   it("shows the traveller's given name and note", async () => {
@@ -69,6 +75,10 @@ describe('OfferEditor for a private request', () => {
       { field: 'segments.1.departAt', code: 'segments_out_of_order' },
       /before the previous one lands/,
     ],
+    [
+      { field: 'currency', code: 'unknown_currency' },
+      errors.field.unknown_currency,
+    ],
     [{ field: 'validUntil', code: 'validity_too_short' }, /at least 24 hours/],
   ] as const)(
     "shows the server's field error %j",
@@ -111,6 +121,57 @@ describe('OfferEditor for a private request', () => {
       .getCalls('POST /offers')
       .map(call => call.headers['idempotency-key']);
     expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
+  it('does not revise the offer that a call with a lost response created', async () => {
+    const app = await launchOfferEditor();
+    await fillOffer();
+    const { item, offer: liveOffer } = buildAgencyOffer();
+    app.api.dropResponses('POST /offers');
+    await pressButton('Submit offer');
+    app.api.setResponse(
+      'GET /market/{id}',
+      buildMarketItemDetail({ item, liveOffer }),
+    );
+
+    await pressButton('Revise offer');
+
+    const calls = await waitForCalls(app, 'POST /offers', 2);
+    const keys = calls.map(call => call.headers['idempotency-key']);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
+  it('replaces the form when the window ends', async () => {
+    const item = buildMarketItem();
+    const app = await launchOfferEditor({ item });
+
+    app.api.setResponse(
+      'GET /market/{id}',
+      buildMarketItemDetail({ item: { ...item, allowedActions: [] } }),
+    );
+    advanceServerClock(app, 'agent-1', '2027-01-11T12:01:00Z');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Window closed' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('leaves the next screen open when the response arrives after the editor has closed', async () => {
+    const app = await launchOfferEditor();
+    const response = createDeferred<Offer>();
+    app.api.setResponse('POST /offers', () => response.promise);
+    await fillOffer();
+    await pressButton('Submit offer');
+    await waitForCall(app, 'POST /offers');
+    await pressButton('Close');
+    await pressButton(/^Notifications/);
+
+    response.resolve(buildOffer());
+    await screen.findByText('Offer sent');
+
+    expect(
+      screen.getByRole('heading', { name: 'Notifications' }),
+    ).toBeOnTheScreen();
   });
 
   it('disables Submit while offline', async () => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ui';
 import { useServerErrors } from '../../libs/errors';
 import { useIdempotencyKey } from '../../libs/hooks/useIdempotencyKey';
-import { toApiError } from '../../services/apiError';
+import { toApiError, type ApiErrorCode } from '../../services/apiError';
 import {
   useReviseOfferMutation,
   useSubmitOfferMutation,
@@ -11,6 +11,8 @@ import type { MarketItemDetail } from '../../types/api.generated';
 import { getOfferTarget } from './offerValues';
 import type { OfferFormMethods } from './useOfferForm';
 import type { ValidOffer } from './useOfferResolver';
+
+const LOST_RESPONSE_CODES: ApiErrorCode[] = ['network', 'timeout'];
 
 /** Returns a function that validates `form`, then revises the live offer or submits a new one. */
 export function useSendOffer(
@@ -22,19 +24,23 @@ export function useSendOffer(
   const showToast = useToast();
   const showServerErrors = useServerErrors(form);
   const getIdempotencyKey = useIdempotencyKey();
-  const [submitOffer] = useSubmitOfferMutation();
+  const [submitOffer, submission] = useSubmitOfferMutation();
   const [reviseOffer] = useReviseOfferMutation();
 
   function sendOffer({ expectedVersion, ...terms }: ValidOffer) {
-    if (liveOffer) {
-      const data = {
-        ...terms,
-        expectedVersion: expectedVersion ?? liveOffer.version,
-      };
-      return reviseOffer({ id: liveOffer.id, data });
-    }
     const data = { ...terms, ...getOfferTarget(item) };
-    return submitOffer({ data, idempotencyKey: getIdempotencyKey(data) });
+    const idempotencyKey = getIdempotencyKey(data);
+    // After a lost response the refetched `liveOffer` is this offer, which a retry must not revise.
+    const isRetry =
+      submission.originalArgs?.idempotencyKey === idempotencyKey &&
+      LOST_RESPONSE_CODES.includes(toApiError(submission.error).code);
+    if (!liveOffer || isRetry) {
+      return submitOffer({ data, idempotencyKey });
+    }
+    return reviseOffer({
+      id: liveOffer.id,
+      data: { ...terms, expectedVersion: expectedVersion ?? liveOffer.version },
+    });
   }
 
   return form.handleSubmit(async offer => {

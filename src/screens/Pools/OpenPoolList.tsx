@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PagedList } from '../../components/data';
@@ -12,6 +11,7 @@ import {
   type ButtonProps,
 } from '../../components/ui';
 import { spacing } from '../../libs/theme';
+import { useRefetchOnFocus } from '../../navigation/useRefetchOnFocus';
 import { useListPoolsInfiniteQuery } from '../../store/api/pools.api';
 import { useLiveRefetch, useUserRoom } from '../../store/hooks';
 import { OpenPoolCard } from './OpenPoolCard';
@@ -30,14 +30,12 @@ export function OpenPoolList({
 }: OpenPoolListProps): ReactElement {
   const { t } = useTranslation(['pools', 'common']);
   const query = useListPoolsInfiniteQuery(filters);
-  const { refetch } = query;
   const isEmpty = query.currentData?.pages[0]?.items.length === 0;
   const isFiltered = Object.values(filters).some(Boolean);
   const emptyVariant = isFiltered ? 'filtered' : 'open';
 
   useLiveRefetch(query, useUserRoom(), ['pool.updated']);
-  // Only members receive a pool's events, so the other pools are refetched on each visit.
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useRefetchOnFocus(query.refetch);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { buildTraveller } from '../../../dev/testing/fixtures/users';
 import { waitForCall } from '../../../dev/testing/recordings';
@@ -57,5 +57,29 @@ describe('ProfileSetup', () => {
     await pressButton('Continue');
 
     expect(await screen.findByText(/Choose a country/)).toBeOnTheScreen();
+  });
+});
+
+describe('the setup menu', () => {
+  it('signs out', async () => {
+    const { dependencies } = await launchProfileSetup();
+
+    await pressButton('Account');
+    await pressButton(/^Sign out/);
+
+    await waitFor(async () =>
+      expect(await dependencies.secureStore.getItem('session')).toBeNull(),
+    );
+  });
+
+  it('opens Delete account', async () => {
+    await launchProfileSetup();
+
+    await pressButton('Account');
+    await pressButton('Delete account');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Delete account' }),
+    ).toBeOnTheScreen();
   });
 });

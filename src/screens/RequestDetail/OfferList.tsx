@@ -65,7 +65,6 @@ export function OfferList({
           <WindowStatus
             tripRequest={tripRequest}
             liveOfferCount={offers.filter(isLiveOffer).length}
-            onWindowEnd={query.refetch}
           />
         )}
         <RefetchErrorNotice query={query} />

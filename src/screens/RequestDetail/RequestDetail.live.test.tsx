@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { advanceServerClock } from '../../../dev/testing/advanceServerClock';
 import {
   cedarOffer,
   createAppWithOffers,
@@ -97,6 +98,16 @@ describe('live offers', () => {
     await waitFor(() =>
       expect(app.sockets.getSubscribedRooms()).toContain('request:request-1'),
     );
+  });
+
+  it('shows an offer as expired when its validUntil passes', async () => {
+    const offer = { ...marsaOffer, validUntil: '2027-01-10T12:00:00Z' };
+    const app = await openSubscribedRequest([offer]);
+
+    app.setOffers([{ ...offer, isExpired: true }]);
+    advanceServerClock(app, 'traveller-1', offer.validUntil);
+
+    expect(await screen.findByText('Expired')).toBeOnTheScreen();
   });
 
   it('says that it is reconnecting', async () => {

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MutationSheet } from '../../components/data';
 import {
   ActionSheet,
-  ConfirmSheet,
   IconButton,
   useSheet,
   type SheetAction,
 } from '../../components/ui';
-import { useErrorMessages } from '../../libs/errors';
 import { useCancelTripRequestMutation } from '../../store/api/tripRequests.api';
-import { useIsOnline } from '../../store/hooks';
 import type { TripRequest } from '../../types/api.generated';
 
 export function RequestMenu({
@@ -19,9 +17,7 @@ export function RequestMenu({
   tripRequest: TripRequest;
 }): ReactElement {
   const { t } = useTranslation(['requestDetail', 'common']);
-  const { getErrorMessage } = useErrorMessages();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const menuSheet = useSheet();
   const confirmSheet = useSheet();
   const [cancelTripRequest, cancellation] = useCancelTripRequestMutation();
@@ -44,13 +40,6 @@ export function RequestMenu({
     });
   }
 
-  async function handleConfirm(): Promise<void> {
-    const { error } = await cancelTripRequest(tripRequest.id);
-    if (!error) {
-      confirmSheet.close();
-    }
-  }
-
   return (
     <>
       <IconButton
@@ -65,17 +54,15 @@ export function RequestMenu({
         title={t('menuTitle')}
         actions={actions}
       />
-      <ConfirmSheet
+      <MutationSheet
         isOpen={confirmSheet.isOpen}
         onClose={confirmSheet.close}
         title={t(`${cancelAction}.title`)}
         message={t(`${cancelAction}.message`)}
         confirmLabel={t(`${cancelAction}.action`)}
-        onConfirm={handleConfirm}
         isDestructive
-        isLoading={cancellation.isLoading}
-        isConfirmDisabled={!isOnline}
-        error={cancellation.error && getErrorMessage(cancellation.error)}
+        mutation={cancellation}
+        onConfirm={() => cancelTripRequest(tripRequest.id)}
       />
     </>
   );

@@ -81,8 +81,12 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.imageBackground,
   },
   title: { minHeight: 80 },
-  // A long summary crosses the picture's sun.
-  summary: { textShadowColor: colors.imageBackground, textShadowRadius: 6 },
+  // A long summary crosses the picture's sun. iOS draws no shadow without an offset.
+  summary: {
+    textShadowColor: colors.imageBackground,
+    textShadowOffset: { width: 0, height: 1 },
+    textShadowRadius: 6,
+  },
   sheetEdge: {
     height: radius.sheet,
     marginTop: -radius.sheet,

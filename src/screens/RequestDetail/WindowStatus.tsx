@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, ProgressBar, Text } from '../../components/ui';
@@ -13,13 +13,11 @@ const PROGRESS_INTERVAL_MS = 60_000;
 interface WindowStatusProps {
   tripRequest: TripRequest;
   liveOfferCount: number;
-  onWindowEnd: () => void;
 }
 
 export function WindowStatus({
   tripRequest,
   liveOfferCount,
-  onWindowEnd,
 }: WindowStatusProps): ReactElement {
   const { t } = useTranslation('requestDetail');
   const isLive = useAppSelector(
@@ -43,32 +41,17 @@ export function WindowStatus({
             {isLive ? liveLabel : t('reconnecting')}
           </Text>
         </View>
-        <Countdown endsAt={tripRequest.windowEndsAt} onEnd={onWindowEnd} />
+        <Countdown endsAt={tripRequest.windowEndsAt} />
       </View>
       <WindowProgress tripRequest={tripRequest} />
     </View>
   );
 }
 
-function Countdown({
-  endsAt,
-  onEnd,
-}: {
-  endsAt: string;
-  onEnd: () => void;
-}): ReactElement {
+function Countdown({ endsAt }: { endsAt: string }): ReactElement {
   const { t } = useTranslation('requestDetail');
   const { formatCountdown } = useFormatters();
   const remainingMs = Date.parse(endsAt) - useServerTime(COUNTDOWN_INTERVAL_MS);
-  // The extra tick covers the error of the clock offset, so that the server agrees.
-  const hasEnded = remainingMs < -COUNTDOWN_INTERVAL_MS;
-  const handleEnd = useEffectEvent(onEnd);
-
-  useEffect(() => {
-    if (hasEnded) {
-      handleEnd();
-    }
-  }, [hasEnded]);
 
   return (
     <Text role="timer" color="textMuted">

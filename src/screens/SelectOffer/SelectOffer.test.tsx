@@ -17,6 +17,7 @@ import {
   buildTripRequest,
 } from '../../../dev/testing/fixtures/market';
 import { DATE_PICKER_LABEL } from '../../../dev/testing/InMemoryDatePicker';
+import { mockAndroidBack } from '../../../dev/testing/mockAndroidBack';
 import type { Offer, TripRequest } from '../../types/api.generated';
 
 const SELECT_ROUTE = 'POST /offers/{id}/select';
@@ -131,6 +132,25 @@ describe('the confirmation', () => {
       expectedVersion: 1,
       passports: [buildPassport()],
     });
+  });
+
+  it('goes back to the passport on Android back', async () => {
+    const pressAndroidBack = mockAndroidBack();
+    await openConfirmation();
+
+    pressAndroidBack();
+
+    expect(screen.getByLabelText('Given names')).toHaveDisplayValue('LAYLA');
+  });
+
+  it('closes without going back through the passports', async () => {
+    await openConfirmation();
+
+    await pressButton('Close');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Requests' }),
+    ).toBeOnTheScreen();
   });
 
   it('writes no passport number to storage', async () => {

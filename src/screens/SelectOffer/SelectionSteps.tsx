@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, StepProgress } from '../../components/ui';
-import { useAndroidBack } from '../../libs/hooks/useAndroidBack';
+import { StepHeader, StepProgress } from '../../components/ui';
 import { getPassportErrors } from '../../libs/passports';
 import type { Offer, TripRequest } from '../../types/api.generated';
 import { ConfirmationStep } from './ConfirmationStep';
@@ -41,10 +40,8 @@ export function SelectionSteps({
     findIncompleteStep(travellers, 0),
   );
   const traveller = travellers[stepIndex];
-  const goBack = (): void => setStepIndex(stepIndex - 1);
-  useAndroidBack(stepIndex > 0, goBack);
 
-  function goForward(): void {
+  function goToNextStep(): void {
     selection.clearError();
     setStepIndex(findIncompleteStep(travellers, stepIndex + 1));
   }
@@ -76,9 +73,11 @@ export function SelectionSteps({
 
   return (
     <>
-      <Header
+      <StepHeader
         title={t('selection.title')}
-        {...(stepIndex > 0 ? { onBack: goBack } : { onClose })}
+        isFirstStep={stepIndex === 0}
+        onPreviousStep={() => setStepIndex(stepIndex - 1)}
+        onClose={onClose}
       />
       {traveller ? (
         <PassportStep
@@ -88,7 +87,7 @@ export function SelectionSteps({
           offer={offer}
           traveller={traveller}
           serverError={selection.error}
-          onNext={goForward}
+          onNext={goToNextStep}
         />
       ) : (
         <ConfirmationStep

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestApp } from '../../../dev/testing/createTestApp';
+import { mockAndroidBack } from '../../../dev/testing/mockAndroidBack';
 import { pressButton } from '../../../dev/testing/userActions';
 import { launchWelcome } from '../../../dev/testing/onboarding';
 
@@ -14,6 +15,18 @@ describe('Slides', () => {
     await pressButton('Get started');
 
     expect(await screen.findByText('Create account')).toBeOnTheScreen();
+  });
+
+  it('goes back a slide on Android back', async () => {
+    const pressAndroidBack = mockAndroidBack();
+    const app = await createTestApp({ user: null });
+    await app.launch();
+    await pressButton('Next');
+    await pressButton('Next');
+
+    pressAndroidBack();
+
+    expect(screen.getByText('Watch agencies compete')).toBeOnTheScreen();
   });
 
   it('is not shown again after a restart', async () => {

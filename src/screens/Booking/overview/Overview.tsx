@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfferSummaryCard } from '../../../components/bookings';
+import { QueryScrollView } from '../../../components/data';
 import { Button, SectionTitle } from '../../../components/ui';
-import { SectionScrollView } from '../SectionScrollView';
 import type { SectionProps, WorkspaceProps } from '../workspace';
 import { CancellationCard } from './CancellationCard';
 import { History } from './History';
@@ -24,7 +24,7 @@ export function Overview({
 
   return (
     <>
-      <SectionScrollView query={query}>
+      <QueryScrollView query={query}>
         <StatusTimeline booking={booking} />
         <PartyNotice booking={booking} />
         {status === 'awaiting_payment' && nextStep !== 'none' && (
@@ -48,7 +48,7 @@ export function Overview({
             onPress={() => actions.openSheet('cancel')}
           />
         )}
-      </SectionScrollView>
+      </QueryScrollView>
       <OverviewFooter booking={booking} actions={actions} />
     </>
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePartyRole } from '../../../components/bookings';
+import { MutationSheet } from '../../../components/data';
 import { Chip, ChipGroup, FormTextField, Notice } from '../../../components/ui';
 import { useUpdateBookingStatusMutation } from '../../../store/api/bookings.api';
 import { hasEntry } from '../timeline';
 import { useTextForm, type TextValues } from '../useTextForm';
-import { MutationSheet } from './MutationSheet';
 import type { BookingSheetProps } from './sheetProps';
 
 const COMMON_REASONS = {

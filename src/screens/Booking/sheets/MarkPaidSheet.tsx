@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MutationSheet } from '../../../components/data';
 import { useFormatters } from '../../../libs/format';
 import { useUpdateBookingStatusMutation } from '../../../store/api/bookings.api';
-import { MutationSheet } from './MutationSheet';
 import type { BookingSheetProps } from './sheetProps';
 
 export function MarkPaidSheet({

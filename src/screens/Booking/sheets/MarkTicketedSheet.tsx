@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MutationSheet } from '../../../components/data';
 import { Notice } from '../../../components/ui';
 import { useUpdateBookingStatusMutation } from '../../../store/api/bookings.api';
 import { CorrectionNotice } from '../travellers/CorrectionNotice';
-import { MutationSheet } from './MutationSheet';
 import type { BookingSheetProps } from './sheetProps';
 
 export function MarkTicketedSheet({

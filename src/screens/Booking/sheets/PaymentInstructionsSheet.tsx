@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MutationSheet } from '../../../components/data';
 import { FormTextField } from '../../../components/ui';
 import { useUpdatePaymentInstructionsMutation } from '../../../store/api/bookings.api';
 import { useTextForm, type TextValues } from '../useTextForm';
-import { MutationSheet } from './MutationSheet';
 import type { BookingSheetProps } from './sheetProps';
 
 export function PaymentInstructionsSheet({

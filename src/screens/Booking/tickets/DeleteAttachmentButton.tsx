@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MutationSheet } from '../../../components/data';
 import { IconButton, useSheet } from '../../../components/ui';
 import { spacing } from '../../../libs/theme';
 import { useDeleteAttachmentMutation } from '../../../store/api/attachments.api';
 import type { Attachment } from '../../../types/api.generated';
-import { MutationSheet } from '../sheets/MutationSheet';
 
 export function DeleteAttachmentButton({
   attachment,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePartyRole } from '../../../components/bookings';
+import { QueryScrollView } from '../../../components/data';
 import { EmptyState, Text } from '../../../components/ui';
-import { SectionScrollView } from '../SectionScrollView';
 import type { SectionProps, WorkspaceProps } from '../workspace';
 import { AttachmentCard } from './AttachmentCard';
 import { TicketsFooter } from './TicketsFooter';
@@ -28,7 +28,7 @@ export function Tickets({
 
   return (
     <>
-      <SectionScrollView query={query}>
+      <QueryScrollView query={query}>
         {isEmpty ? (
           <EmptyState
             icon="ticket-confirmation-outline"
@@ -47,7 +47,7 @@ export function Tickets({
             </Text>
           </>
         )}
-      </SectionScrollView>
+      </QueryScrollView>
       {booking.allowedActions.includes('upload_attachment') && (
         <TicketsFooter booking={booking} actions={actions} upload={upload} />
       )}

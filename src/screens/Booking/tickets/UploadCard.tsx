@@ -1,16 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getFileIcon } from '../../../components/files';
-import {
-  Card,
-  IconButton,
-  InfoRow,
-  Notice,
-  ProgressBar,
-} from '../../../components/ui';
-import { useErrorMessages } from '../../../libs/errors';
+import { getFileIcon, UploadErrorNotice } from '../../../components/files';
+import { Card, IconButton, InfoRow, ProgressBar } from '../../../components/ui';
 import { useFormatters } from '../../../libs/format';
-import { toApiError } from '../../../services/apiError';
 import type { PickedFile } from '../../../services/filePicker.service';
 import type { AttachmentUpload } from './useAttachmentUpload';
 
@@ -22,12 +14,9 @@ interface UploadCardProps {
 export function UploadCard({ file, upload }: UploadCardProps): ReactElement {
   const { t } = useTranslation(['bookings', 'common']);
   const { formatFileSize, joinFacts } = useFormatters();
-  const { getErrorMessage } = useErrorMessages();
   const fileProps = { icon: getFileIcon(file.mime), title: file.fileName };
 
   if (upload.error) {
-    const { code } = toApiError(upload.error);
-    const isFileRefused = code === 'invalid_input' || code === 'file_too_large';
     return (
       <Card>
         <InfoRow
@@ -42,15 +31,7 @@ export function UploadCard({ file, upload }: UploadCardProps): ReactElement {
             />
           }
         />
-        <Notice
-          tone="danger"
-          message={getErrorMessage(upload.error)}
-          action={
-            isFileRefused
-              ? undefined
-              : { label: t('common:retry'), onPress: upload.retry }
-          }
-        />
+        <UploadErrorNotice error={upload.error} onRetry={upload.retry} />
       </Card>
     );
   }

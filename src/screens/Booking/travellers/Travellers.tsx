@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePartyRole } from '../../../components/bookings';
+import { QueryScrollView } from '../../../components/data';
 import { EmptyState } from '../../../components/ui';
 import { useFormatters } from '../../../libs/format';
 import { useIsOnline } from '../../../store/hooks';
 import type { Booking } from '../../../types/api.generated';
-import { SectionScrollView } from '../SectionScrollView';
 import { findLastEntry } from '../timeline';
 import type { SectionProps } from '../workspace';
 import { CorrectionNotice } from './CorrectionNotice';
@@ -14,9 +14,9 @@ import { PassportList } from './PassportList';
 
 export function Travellers({ booking, query }: SectionProps): ReactElement {
   return (
-    <SectionScrollView query={query}>
+    <QueryScrollView query={query}>
       <TravellersContent booking={booking} />
-    </SectionScrollView>
+    </QueryScrollView>
   );
 }
 

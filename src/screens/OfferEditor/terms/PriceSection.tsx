@@ -26,7 +26,10 @@ const PRICE_INPUT_PROPS = {
 export function PriceSection({ item }: { item: MarketItem }): ReactElement {
   const { t } = useTranslation('offerEditor');
   const { control } = useFormContext<OfferValues>();
-  const { field: currency } = useController({ control, name: 'currency' });
+  const { field: currency, fieldState } = useController({
+    control,
+    name: 'currency',
+  });
   const { trip } = item;
 
   return (
@@ -37,6 +40,7 @@ export function PriceSection({ item }: { item: MarketItem }): ReactElement {
           label={t('price.currency')}
           value={currency.value}
           onChange={currency.onChange}
+          error={fieldState.error?.message}
           isCompact
           style={styles.currency}
         />

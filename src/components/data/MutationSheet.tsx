@@ -4,9 +4,9 @@ import {
   type ComponentProps,
   type ReactElement,
 } from 'react';
-import { ConfirmSheet, useToast } from '../../../components/ui';
-import { useErrorMessages } from '../../../libs/errors';
-import { useIsOnline } from '../../../store/hooks';
+import { ConfirmSheet, useToast } from '../ui';
+import { useErrorMessages } from '../../libs/errors';
+import { useIsOnline } from '../../store/hooks';
 
 interface MutationSheetProps
   extends Omit<
@@ -20,7 +20,7 @@ interface MutationSheetProps
     isSuccess: boolean;
     reset: () => void;
   };
-  successMessage: string;
+  successMessage?: string;
 }
 
 /** A confirmation that shows its mutation's progress and error, and closes on success. */
@@ -41,7 +41,9 @@ export function MutationSheet({
 
   const handleSuccess = useEffectEvent(() => {
     closeSheet();
-    showToast(successMessage);
+    if (successMessage) {
+      showToast(successMessage);
+    }
   });
 
   useEffect(() => {

@@ -1,19 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RefetchErrorNotice, usePullToRefresh } from '../../components/data';
 import { spacing } from '../../libs/theme';
 import type { QueryResult } from '../../store/api/queryResult';
+import { RefetchErrorNotice } from './RefetchErrorNotice';
+import { usePullToRefresh } from './usePullToRefresh';
 
-interface SectionScrollViewProps {
+interface QueryScrollViewProps {
   query: QueryResult<unknown>;
   children: ReactNode;
 }
 
-export function SectionScrollView({
+/** Scrolls a query's data, with pull to refresh and the notice of a failed refetch. */
+export function QueryScrollView({
   query,
   children,
-}: SectionScrollViewProps): ReactElement {
+}: QueryScrollViewProps): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(query.refetch);
 
