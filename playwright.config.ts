@@ -63,6 +63,7 @@ export default defineConfig<TestOptions>({
         HOST: '127.0.0.1',
         PORT: API_PORT,
         DATABASE_MAX_CONNECTIONS: '8',
+        LOG_LEVEL: 'warn',
       },
       gracefulShutdown: { signal: 'SIGINT', timeout: 15_000 },
       timeout: 300_000,

@@ -105,7 +105,7 @@ test('a flight entered by hand shows the duration that the server derives', asyn
 
   await expect(
     page.getByRole('button', { name: 'Edit flight EK 2' }),
-  ).toContainText(/[78]h 00m/);
+  ).toContainText(/[78]h\s00m/);
 });
 
 test('a request posted while Market is open is announced, then listed', async ({
