@@ -22,6 +22,7 @@ interface SourceAirport {
   nameAr?: string;
   city: string;
   cityAr?: string;
+  timeZone: string;
 }
 
 interface SourceAirline {
@@ -79,6 +80,7 @@ function buildAirportRow(airport: SourceAirport): AirportRow {
     cityAr,
     searchNames,
     keywords,
+    airport.timeZone,
   ];
 }
 

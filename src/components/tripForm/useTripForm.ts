@@ -3,16 +3,20 @@ import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createTripSchema } from './tripSchema';
-import type { DateLimits, TripValues } from './tripValues';
+import type { TripValues } from './tripValues';
+import type { GetDepartLimits } from './useDepartLimits';
 
 export function useTripForm(
   defaultValues: TripValues,
-  departLimits: DateLimits,
+  getDepartLimits: GetDepartLimits,
 ): UseFormReturn<TripValues> {
   const { t } = useTranslation(['newRequest', 'errors']);
-  const form = useForm({
+  const form = useForm<TripValues>({
     defaultValues,
-    resolver: zodResolver(createTripSchema(t, departLimits)),
+    resolver: (values, context, options) => {
+      const schema = createTripSchema(t, getDepartLimits(values.origin));
+      return zodResolver(schema)(values, context, options);
+    },
     shouldFocusError: false,
   });
   const { getFieldState, trigger, watch } = form;

@@ -3,6 +3,7 @@ import {
   countDaysBetween,
   toCalendarDate,
   toDeviceDate,
+  toZonedCalendarDate,
 } from './calendarDates';
 
 describe('calendar dates', () => {
@@ -17,6 +18,21 @@ describe('calendar dates', () => {
 
   it("gives the date picker the device's midnight", () => {
     expect(toDeviceDate('2027-03-05')).toEqual(new Date(2027, 2, 5));
+  });
+
+  it.each([
+    ['Asia/Riyadh', '2027-01-10'],
+    ['America/Los_Angeles', '2027-01-09'],
+  ])('dates 22:00 UTC on 9 January in %s as %s', (timeZone, expected) => {
+    expect(toZonedCalendarDate(Date.parse('2027-01-09T22:00Z'), timeZone)).toBe(
+      expected,
+    );
+  });
+
+  it("uses the device's day for a time zone that the device lacks", () => {
+    expect(
+      toZonedCalendarDate(new Date(2027, 2, 5).getTime(), 'Asia/Unknown'),
+    ).toBe('2027-03-05');
   });
 
   it('adds days across a year end', () => {

@@ -22,6 +22,24 @@ export function toCalendarDate(date: Date | number): string {
   return moment(date).format(CALENDAR_DATE_FORMAT);
 }
 
+/** Returns the day in `timeZone` at `timeMs`, or the device's day if the device lacks that zone. */
+export function toZonedCalendarDate(
+  timeMs: number,
+  timeZone: string | undefined,
+): string {
+  try {
+    const text = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+    }).format(timeMs);
+    return moment.utc(text, 'M/D/YYYY').format(CALENDAR_DATE_FORMAT);
+  } catch {
+    return toCalendarDate(timeMs);
+  }
+}
+
 /** Returns a `Date` that the device shows as `value`, for the native date picker. */
 export function toDeviceDate(value: string): Date {
   return moment(value, moment.ISO_8601).toDate();

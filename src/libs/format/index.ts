@@ -4,6 +4,7 @@ export {
   parseDateValue,
   toCalendarDate,
   toDeviceDate,
+  toZonedCalendarDate,
 } from './calendarDates';
 export { isolateLtr, isolateText, removeDirectionMarks } from './direction';
 export { localizeDigits, normalizeDigits } from './numbers';

@@ -17,6 +17,7 @@ export function getAirports(): Airport[] {
     cityAr: row[6],
     searchNames: row[7],
     keywords: row[8],
+    timeZone: row[9],
   }));
   return airports;
 }

@@ -32,6 +32,8 @@ export interface Airport extends NamedRecord {
   cityAr: string;
   /** The normalized words of the airport's codes and names. */
   keywords: string;
+  /** An IANA name, such as `Asia/Dubai`. */
+  timeZone: string;
 }
 
 /** An airport as bundled. An absent value is an empty string. */
@@ -45,4 +47,5 @@ export type AirportRow = [
   cityAr: string,
   searchNames: SearchNames,
   keywords: string,
+  timeZone: string,
 ];

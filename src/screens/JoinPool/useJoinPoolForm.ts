@@ -40,7 +40,8 @@ export function useJoinPoolForm(
   onPosted: (requestId: string) => void,
 ): JoinPoolFormState {
   const { origin, destination, cabin, tripType } = pool;
-  const departLimits = restrictToMonth(useDepartLimits(), pool.month);
+  const getDepartLimits = useDepartLimits();
+  const departLimits = restrictToMonth(getDepartLimits(origin), pool.month);
   const form = useTripForm(
     {
       ...createDefaultTripValues(useCurrentUser().country),
@@ -50,7 +51,7 @@ export function useJoinPoolForm(
       tripType,
       privacy: 'pool',
     },
-    departLimits,
+    () => departLimits,
   );
   const [joinPool] = useJoinPoolMutation();
   const [createTripRequest] = useCreateTripRequestMutation();

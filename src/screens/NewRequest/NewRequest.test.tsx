@@ -89,6 +89,17 @@ describe('New request: where and when', () => {
     expect(screen.getByLabelText('Sunday 10 January 2027')).toBeEnabled();
   });
 
+  it("counts tomorrow in the origin airport's time zone", async () => {
+    const app = await createTestApp();
+    await app.launch('NewRequest', { prefill: { origin: 'AKL' } });
+
+    await pressButton('Depart');
+
+    expect(
+      await screen.findByLabelText('Sunday 10 January 2027'),
+    ).toBeDisabled();
+  });
+
   it('stays on the step while a date is missing', async () => {
     await launchWithRoute();
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import {
   createDefaultTripValues,
   type DateLimits,
@@ -40,7 +40,7 @@ export function useNewRequestForm({
   prefill,
 }: NewRequestSource): NewRequestFormState {
   const defaultValues = createDefaultTripValues(useCurrentUser().country);
-  const departLimits = useDepartLimits();
+  const getDepartLimits = useDepartLimits();
   const latestOrigin = useLatestTripRequest()?.origin ?? '';
   // "Post again" has its own key, so that it does not overwrite an unfinished request.
   const draftKey = `tripRequest:${sourceRequest?.id ?? 'new'}`;
@@ -53,7 +53,9 @@ export function useNewRequestForm({
     const newDraft: TripDraft = sourceRequest
       ? copyTripRequest(sourceRequest, defaultValues)
       : { step: 'route', values: defaultValues };
-    const draft = clearPastDates(savedDraft ?? newDraft, departLimits.minDate);
+    const baseDraft = savedDraft ?? newDraft;
+    const { minDate } = getDepartLimits(baseDraft.values.origin);
+    const draft = clearPastDates(baseDraft, minDate);
     return prefill
       ? { step: 'route', values: { ...draft.values, ...prefill } }
       : draft;
@@ -61,10 +63,11 @@ export function useNewRequestForm({
   const [resumedStep, setResumedStep] = useState(
     savedDraft && initialDraft.step,
   );
-  const form = useTripForm(initialDraft.values, departLimits);
+  const form = useTripForm(initialDraft.values, getDepartLimits);
   const steps = useSteps(form, initialDraft.step);
   const { getValues, setValue, watch } = form;
   const { step } = steps;
+  const origin = useWatch({ control: form.control, name: 'origin' });
 
   useEffect(() => {
     if (
@@ -107,7 +110,7 @@ export function useNewRequestForm({
   return {
     form,
     steps,
-    departLimits,
+    departLimits: getDepartLimits(origin),
     isResumed: step === resumedStep,
     getIdempotencyKey,
     startOver,

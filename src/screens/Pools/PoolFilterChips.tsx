@@ -23,7 +23,8 @@ export function PoolFilterChips({
 }: PoolFilterChipsProps): ReactElement {
   const { t } = useTranslation('pools');
   const { formatMonth } = useFormatters();
-  const { minDate, maxDate } = useDepartLimits();
+  const getDepartLimits = useDepartLimits();
+  const { minDate, maxDate } = getDepartLimits(filters.origin);
   const monthOptions = listMonths(minDate, maxDate).map(month => ({
     value: month,
     label: formatMonth(month),
