@@ -1,6 +1,7 @@
 import {
   StackActions,
   useNavigation,
+  useRoute,
   type StackActionType,
 } from '@react-navigation/native';
 import type { StackRoutes } from './routes';
@@ -19,10 +20,14 @@ interface ScreenActions {
  */
 export function useScreenActions(): ScreenActions {
   const navigation = useNavigation();
+  const route = useRoute();
 
   // A stack applies an action to its source route only if the action targets that stack.
   function dispatchToOwnRoute(action: StackActionType): void {
-    navigation.dispatch(state => ({ ...action, target: state.key }));
+    const stack = navigation.getState();
+    if (stack?.routes.some(({ key }) => key === route.key)) {
+      navigation.dispatch({ ...action, target: stack.key });
+    }
   }
 
   return {

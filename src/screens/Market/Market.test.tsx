@@ -63,11 +63,11 @@ describe('Market', () => {
 
   it('drops a request that has ended when the agent returns to the tab', async () => {
     const app = await launchMarket();
-    await selectTab('Account');
+    await pressButton('Account');
     await screen.findByRole('heading', { name: 'Account' });
     app.api.setResponse('GET /market', buildPage([cairoItem]));
 
-    await selectTab('Market');
+    await pressButton('Market');
 
     await screen.findByText('Cairo to Dubai');
     expect(screen.queryByText('London to Dubai')).toBeNull();
@@ -79,7 +79,7 @@ describe('Market', () => {
       buildPage(query.view === 'closing_soon' ? [cairoItem] : []),
     );
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Closing soon' }));
+    await selectTab('Closing soon');
 
     expect(await screen.findByText('Cairo to Dubai')).toBeOnTheScreen();
   });
