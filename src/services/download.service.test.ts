@@ -5,7 +5,7 @@ const TICKET = { id: '1', fileName: 'ticket.pdf', mime: 'application/pdf' };
 const CACHED_TICKET = { ...TICKET, uri: 'file:///downloads/ticket.pdf' };
 
 /** Downloads with the token `initial`, whose replacement is `refreshed`. */
-function download(errorsByToken: Record<string, DownloadError>) {
+function downloadWithErrors(errorsByToken: Record<string, DownloadError>) {
   return downloadFile(
     {
       fileCache: {
@@ -28,7 +28,9 @@ function download(errorsByToken: Record<string, DownloadError>) {
 
 describe('downloadFile', () => {
   it('retries with a refreshed token after a 401', async () => {
-    const result = download({ initial: new DownloadError('http', 401) });
+    const result = downloadWithErrors({
+      initial: new DownloadError('http', 401),
+    });
 
     await expect(result).resolves.toBe(CACHED_TICKET);
   });
@@ -36,7 +38,7 @@ describe('downloadFile', () => {
   it('fails when the refreshed token is refused too', async () => {
     const refusal = new DownloadError('http', 401);
 
-    const result = download({ initial: refusal, refreshed: refusal });
+    const result = downloadWithErrors({ initial: refusal, refreshed: refusal });
 
     await expect(result).rejects.toMatchObject({ code: 'unauthenticated' });
   });
@@ -46,6 +48,8 @@ describe('downloadFile', () => {
     ['unavailable', new DownloadError('http', 502)],
     ['timeout', new DownloadError('timeout')],
   ])('fails with code %s without a retry', async (code, error) => {
-    await expect(download({ initial: error })).rejects.toMatchObject({ code });
+    await expect(downloadWithErrors({ initial: error })).rejects.toMatchObject({
+      code,
+    });
   });
 });
