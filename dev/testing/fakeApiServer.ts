@@ -87,6 +87,8 @@ export async function startFakeApiServer(): Promise<FakeApiServer> {
       [...handlers.keys()],
       `${request.method} ${url.pathname}`,
     );
+    // After a long render, the keep-alive timeout would reset a connection as it is reused.
+    response.setHeader('Connection', 'close');
     response.setHeader(
       'X-Server-Time',
       new Date(Date.now() + clockOffsetMs).toISOString(),
