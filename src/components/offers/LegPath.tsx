@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormatters } from '../../libs/format';
+import { useIsCompactWindow } from '../../libs/hooks/useIsCompactWindow';
 import { createStyles, radius, spacing } from '../../libs/theme';
 import type { Leg, Segment } from '../../types/api.generated';
 import { Text } from '../ui';
@@ -21,14 +22,19 @@ export function LegPath({ leg, segments, hasDate }: LegProps): ReactElement {
   const { formatDuration, formatWeekdayDate, joinFacts } = useFormatters();
   const { describeStops } = useOfferTexts();
   const connectingSegments = getLegSegments(leg, segments).slice(1);
+  const isCompact = useIsCompactWindow();
+  const duration = formatDuration(leg.durationMinutes).replaceAll(
+    ' ',
+    NO_BREAK_SPACE,
+  );
+  const facts = hasDate
+    ? [formatWeekdayDate(leg.departAt), duration]
+    : [duration];
 
   return (
     <View style={styles.path}>
       <Text variant="footnote" color="textMuted" align="center">
-        {joinFacts([
-          hasDate && formatWeekdayDate(leg.departAt),
-          formatDuration(leg.durationMinutes).replaceAll(' ', NO_BREAK_SPACE),
-        ])}
+        {isCompact ? facts.join('\n') : joinFacts(facts)}
       </Text>
       <View style={styles.line}>
         {connectingSegments.map(segment => (
