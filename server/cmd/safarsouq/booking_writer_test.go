@@ -34,7 +34,8 @@ func (w bookingWriter) writeBooking() error {
 	tripRequest := testserver.Decode[api.TripRequest](response)
 	w.acknowledgements <- tripRequest.ID
 
-	response, err = w.agent.TrySendJSON(http.MethodPost, "/offers", newFutureOfferInput(tripRequest))
+	offerInput := testserver.NewOfferInput(tripRequest, testserver.WithOneWayFlight(tripRequest.DepartDate))
+	response, err = w.agent.TrySendJSON(http.MethodPost, "/offers", offerInput)
 	if err != nil {
 		return err
 	}
@@ -67,13 +68,5 @@ func (w bookingWriter) writeBooking() error {
 func newFutureTripRequestInput() api.TripRequestInput {
 	return testserver.NewTripRequestInput(func(input *api.TripRequestInput) {
 		input.DepartDate, input.ReturnDate = testserver.NewDate(time.Now().AddDate(0, 1, 0).Date()), nil
-	})
-}
-
-func newFutureOfferInput(tripRequest api.TripRequest) api.SubmitOfferInput {
-	return testserver.NewOfferInput(tripRequest, func(input *api.SubmitOfferInput) {
-		input.Segments = input.Segments[:1]
-		input.Segments[0].DepartAt = tripRequest.DepartDate.String() + "T09:00"
-		input.Segments[0].ArriveAt = tripRequest.DepartDate.String() + "T20:00"
 	})
 }
