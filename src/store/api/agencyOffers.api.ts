@@ -16,8 +16,6 @@ import {
   type Idempotent,
 } from './requestOptions';
 
-const PREVIEW_CACHE_LIFETIME_SECONDS = 60;
-
 /** The events in an agent's room that can change the agency's offers. */
 export const AGENCY_OFFER_EVENTS = [
   'offer.created',
@@ -44,7 +42,8 @@ const agencyOffersApi = api.injectEndpoints({
     }),
     previewOffer: build.query<OfferPreview, OfferPreviewInput>({
       query: data => ({ url: '/offers/preview', method: 'POST', data }),
-      keepUnusedDataFor: PREVIEW_CACHE_LIFETIME_SECONDS,
+      // Each edit has its own cache key, so an unused preview is not kept.
+      keepUnusedDataFor: 0,
     }),
     submitOffer: build.mutation<Offer, Idempotent<SubmitOfferInput>>({
       query: options => ({ url: '/offers', method: 'POST', ...options }),
