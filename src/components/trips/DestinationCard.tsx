@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormatters } from '../../libs/format';
-import { radius, spacing } from '../../libs/theme';
+import { createStyles, radius, spacing } from '../../libs/theme';
 import {
   Button,
   Card,
@@ -32,6 +32,7 @@ export function DestinationCard({
   action,
   children,
 }: DestinationCardProps): ReactElement {
+  const styles = useStyles();
   const { formatCity } = useFormatters();
   const artwork = (
     <DestinationArtwork
@@ -43,7 +44,12 @@ export function DestinationCard({
         <Text variant="display" color="onImage">
           {formatCity(destination)}
         </Text>
-        <Text variant="subhead" weight="medium" color="onImage">
+        <Text
+          variant="subhead"
+          weight="medium"
+          color="onImage"
+          style={styles.subtitle}
+        >
           {subtitle}
         </Text>
       </View>
@@ -71,6 +77,7 @@ export function DestinationCard({
 }
 
 export function DestinationCardSkeleton(): ReactElement {
+  const styles = useStyles();
   return (
     <Card style={styles.card}>
       <Skeleton
@@ -86,7 +93,7 @@ export function DestinationCardSkeleton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { gap: 0, padding: 0 },
   topCorners: {
     borderTopLeftRadius: radius.card - 1,
@@ -100,6 +107,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // A subtitle that wraps crosses the artwork's sun.
+  subtitle: { textShadowColor: colors.imageBackground, textShadowRadius: 3 },
   summary: { flexGrow: 1, flexBasis: 120 },
   footer: {
     flexDirection: 'row',
@@ -113,4 +122,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
-});
+}));

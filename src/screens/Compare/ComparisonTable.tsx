@@ -16,7 +16,7 @@ import { hasDifferences } from './comparison';
 import { TableCell } from './TableCell';
 import { useComparisonRows } from './useComparisonRows';
 
-const MIN_COLUMN_WIDTH = 114;
+const MIN_COLUMN_WIDTH = 119;
 /** A column is wide enough for its total on one line. */
 const PRICE_CHARACTER_WIDTH = 12;
 
