@@ -1,5 +1,21 @@
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
+const DEVICE_PACKAGES = [
+  '@dr.pogodin/react-native-fs',
+  '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
+  '@react-native-community/netinfo',
+  '@react-native-documents/picker',
+  'react-native-app-auth',
+  'react-native-blob-util',
+  'react-native-bootsplash',
+  'react-native-config',
+  'react-native-date-picker',
+  'react-native-image-picker',
+  'react-native-keychain',
+  'react-native-restart',
+];
+
 const restrictImports = (target, sources) => ({ target, from: sources });
 
 module.exports = {
@@ -17,6 +33,19 @@ module.exports = {
       rules: {
         '@typescript-eslint/explicit-module-boundary-types': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
+      },
+    },
+    {
+      files: ['src/**/*.{ts,tsx}'],
+      excludedFiles: ['src/services/native/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          ...DEVICE_PACKAGES.map(name => ({
+            name,
+            message: 'Use its interface from useDependencies().',
+          })),
+        ],
       },
     },
     {
